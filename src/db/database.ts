@@ -1,0 +1,45 @@
+import { sql } from 'drizzle-orm';
+import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
+import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
+import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
+import type { SQLiteDatabase } from 'expo-sqlite';
+import migrations from './migrations/migrations';
+import type { SqliteClient } from './sqlite-client';
+
+export type Database = BaseSQLiteDatabase<'sync', { changes: number; lastInsertRowId: number }>;
+
+export async function openDatabase(client: SqliteClient): Promise<Database> {
+  // The driver's type names the whole SQLiteDatabase class, but it calls only prepareSync.
+  const database = drizzle(client as SQLiteDatabase);
+  // A migration that rebuilds a table would cascade into its children with foreign keys on.
+  database.run(sql`PRAGMA foreign_keys = OFF`);
+  await migrate(database, migrations);
+  database.run(sql`PRAGMA foreign_keys = ON`);
+  // Overwrites deleted rows, so that deleted text does not remain in the file.
+  database.get(sql`PRAGMA secure_delete = ON`);
+  return database;
+}
+
+/**
+ * Runs the synchronous `task` atomically. It replaces drizzle's `transaction`, whose rollback fails, and hides
+ * the original error, when SQLite has already rolled back because the disk is full. Calls do not nest.
+ */
+export function runTransaction<Result>(database: Database, task: () => Result): Result {
+  database.run(sql`BEGIN`);
+  try {
+    const result = task();
+    database.run(sql`COMMIT`);
+    return result;
+  } catch (error) {
+    rollBackIfActive(database);
+    throw error;
+  }
+}
+
+function rollBackIfActive(database: Database): void {
+  try {
+    database.run(sql`ROLLBACK`);
+  } catch {
+    // SQLite ends the transaction itself after SQLITE_FULL and SQLITE_IOERR.
+  }
+}

@@ -1,0 +1,27 @@
+import { count, eq } from 'drizzle-orm';
+import type { Database } from '../database';
+import { chunks } from '../schema/chunks';
+
+export interface ChunkCounts {
+  pending: number;
+  stale: number;
+  embedded: number;
+  total: number;
+}
+
+export const EMPTY_CHUNK_COUNTS: Readonly<ChunkCounts> = { pending: 0, stale: 0, embedded: 0, total: 0 };
+
+export function countCorpusChunks(database: Database, corpusId: string): ChunkCounts {
+  const rows = database
+    .select({ status: chunks.status, chunkCount: count() })
+    .from(chunks)
+    .where(eq(chunks.corpusId, corpusId))
+    .groupBy(chunks.status)
+    .all();
+  const counts = { ...EMPTY_CHUNK_COUNTS };
+  for (const { status, chunkCount } of rows) {
+    counts[status] = chunkCount;
+    counts.total += chunkCount;
+  }
+  return counts;
+}

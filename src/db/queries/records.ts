@@ -1,0 +1,33 @@
+import { eq } from 'drizzle-orm';
+import { AppError } from '../../domain/errors/app-error';
+import type { Database } from '../database';
+import { corpora, type Corpus } from '../schema/corpora';
+import { sections, type Section } from '../schema/sections';
+import { sources, type Source } from '../schema/sources';
+
+/** Returns `row`, or throws `not-found` if the query matched nothing. */
+export function requireRow<Row>(row: Row | undefined, entityName: string, id: string): Row {
+  if (row === undefined) throw new AppError('not-found', `No ${entityName} has id "${id}"`);
+  return row;
+}
+
+export function getCorpus(database: Database, corpusId: string): Corpus {
+  return requireRow(
+    database.select().from(corpora).where(eq(corpora.id, corpusId)).get(),
+    'corpus',
+    corpusId,
+  );
+}
+
+export function getSource(database: Database, sourceId: string): Source {
+  return requireRow(
+    database.select().from(sources).where(eq(sources.id, sourceId)).get(),
+    'source',
+    sourceId,
+  );
+}
+
+export function getSection(database: Database, sectionId: string): Section {
+  const row = database.select().from(sections).where(eq(sections.id, sectionId)).get();
+  return requireRow(row, 'section', sectionId);
+}

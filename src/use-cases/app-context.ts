@@ -1,0 +1,21 @@
+import { Mutex } from 'async-mutex';
+import { openDatabase, type Database } from '../db/database';
+import type { Services } from '../platform/services';
+import { SearchCache } from './search/search-cache';
+
+/** The first parameter of every use case. */
+export interface AppContext extends Services {
+  database: Database;
+  /** Serializes exports, backups, restores and key changes, which read or extend the version chain. */
+  publishingMutex: Mutex;
+  searchCache: SearchCache;
+}
+
+export async function createAppContext(services: Services): Promise<AppContext> {
+  return {
+    ...services,
+    database: await openDatabase(services.sqliteClient),
+    publishingMutex: new Mutex(),
+    searchCache: new SearchCache(),
+  };
+}
