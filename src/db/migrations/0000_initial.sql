@@ -32,6 +32,7 @@ CREATE TABLE `chunks` (
 CREATE UNIQUE INDEX `chunks_id_unique` ON `chunks` (`id`);--> statement-breakpoint
 CREATE INDEX `chunks_by_section` ON `chunks` (`sectionId`,`ordinal`,`status`,`excluded`,`wordCount`);--> statement-breakpoint
 CREATE INDEX `chunks_by_corpus` ON `chunks` (`corpusId`,`status`,`sourceId`);--> statement-breakpoint
+CREATE INDEX `chunks_by_embedding_model` ON `chunks` (`embeddingModel`);--> statement-breakpoint
 CREATE TABLE `corpora` (
 	`id` text PRIMARY KEY NOT NULL,
 	`title` text NOT NULL,
@@ -61,12 +62,43 @@ CREATE TABLE `exports` (
 );
 --> statement-breakpoint
 CREATE UNIQUE INDEX `exports_by_corpus` ON `exports` (`corpusId`,`version`);--> statement-breakpoint
+CREATE TABLE `export_sources` (
+	`exportId` text NOT NULL,
+	`sourceId` text NOT NULL,
+	`citationLabel` text NOT NULL,
+	`title` text NOT NULL,
+	`authors` text,
+	`year` integer,
+	`publisher` text,
+	`byteOffset` integer NOT NULL,
+	`chunkHashes` text NOT NULL,
+	`chunkWeights` text NOT NULL,
+	`chunkByteCounts` text NOT NULL,
+	PRIMARY KEY(`exportId`, `sourceId`),
+	FOREIGN KEY (`exportId`) REFERENCES `exports`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `signing_keys` (
 	`fingerprint` text PRIMARY KEY NOT NULL,
 	`publicKey` text NOT NULL,
-	`createdAt` integer NOT NULL
+	`createdAt` integer NOT NULL,
+	`origin` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `saved_checks` (
+	`id` text PRIMARY KEY NOT NULL,
+	`corpusId` text NOT NULL,
+	`sourceId` text NOT NULL,
+	`query` text NOT NULL,
+	`mode` text NOT NULL,
+	`anchorText` text NOT NULL,
+	`createdAt` integer NOT NULL,
+	FOREIGN KEY (`corpusId`) REFERENCES `corpora`(`id`) ON UPDATE no action ON DELETE cascade,
+	FOREIGN KEY (`sourceId`) REFERENCES `sources`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
+CREATE INDEX `saved_checks_by_corpus` ON `saved_checks` (`corpusId`);--> statement-breakpoint
+CREATE INDEX `saved_checks_by_source` ON `saved_checks` (`sourceId`);--> statement-breakpoint
 CREATE TABLE `paragraphs` (
 	`id` text PRIMARY KEY NOT NULL,
 	`sectionId` text NOT NULL,

@@ -1,1 +1,25 @@
-export const BUNDLE_ERROR_MESSAGES = {};
+export const BUNDLE_ERROR_MESSAGES = {
+  'export-unembedded-chunks': 'Some chunks are not embedded yet. Embed them, then export.',
+  'export-no-chunks': 'No chunks are included, so there is nothing to export.',
+  'export-write-failed': 'The file was not saved correctly, so no version was used. Try again.',
+  'export-file-missing': 'The file of this version is no longer on this phone.',
+  'export-file-altered': 'The file of this version has changed since it was exported.',
+  'signing-key-missing': 'The private signing key is no longer on this phone. Generate a new key to export.',
+  'signing-key-unreadable': 'The signing key could not be read from this phone’s secure storage.',
+  'bundle-unrecognized': 'This file is not a corpus bundle.',
+  'bundle-encoding': 'This file is not UTF-8 text. It is not a bundle, or it was saved in another encoding.',
+  'bundle-truncated': 'This bundle ends too early. It may not have been copied completely.',
+  'bundle-syntax': 'This bundle is damaged: it is not valid JSON.',
+  'bundle-duplicate-field':
+    'A field appears twice in this bundle, so readers could disagree about its value.',
+  'bundle-unknown-format': 'This bundle is in a format that this version of the app does not know.',
+  'bundle-unsigned': 'This bundle has no signature.',
+  'bundle-extra-field': 'This bundle has a field that is not part of the format.',
+  'bundle-missing-field': 'A required field is missing from this bundle.',
+  'bundle-invalid-field': 'A field of this bundle has a value that the format does not allow.',
+  'bundle-invalid-embedding': 'A chunk of this bundle has a damaged embedding.',
+  'bundle-fingerprint-mismatch': 'The fingerprint in this bundle does not belong to its public key.',
+  'bundle-signature-invalid': 'The signature does not match. This bundle was changed after it was signed.',
+  'bundle-other-corpus': 'This bundle was not exported from this corpus.',
+  'bundle-chain-conflict': 'This bundle does not fit the versions already in this corpus’s history.',
+};
