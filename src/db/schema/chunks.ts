@@ -45,6 +45,8 @@ export const chunks = sqliteTable(
       table.wordCount,
     ),
     index('chunks_by_corpus').on(table.corpusId, table.status, table.sourceId),
+    // Lets startup find the embeddings of another model without reading the table.
+    index('chunks_by_embedding_model').on(table.embeddingModel),
   ],
 );
 
