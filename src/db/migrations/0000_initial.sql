@@ -111,6 +111,7 @@ CREATE TABLE `paragraphs` (
 	`endPage` integer,
 	`pageLabel` text,
 	`endPageLabel` text,
+	`pageBreaks` text DEFAULT '[]' NOT NULL,
 	`regions` text NOT NULL,
 	`text` text NOT NULL,
 	FOREIGN KEY (`sectionId`) REFERENCES `sections`(`id`) ON UPDATE no action ON DELETE cascade

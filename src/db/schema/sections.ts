@@ -1,4 +1,5 @@
 import { index, integer, real, sqliteTable, text, type AnySQLiteColumn } from 'drizzle-orm/sqlite-core';
+import type { PageBreak } from '../../domain/chunking/paragraph-row';
 import type { PageRegion } from '../../domain/parsed-document';
 import { sources } from './sources';
 
@@ -41,6 +42,8 @@ export const paragraphs = sqliteTable(
     endPage: integer(),
     pageLabel: text(),
     endPageLabel: text(),
+    /** Gives each part its pages when a new chunk range splits the paragraph differently. */
+    pageBreaks: text({ mode: 'json' }).$type<PageBreak[]>().notNull().default([]),
     regions: text({ mode: 'json' }).$type<PageRegion[]>().notNull(),
     text: text().notNull(),
   },

@@ -1,0 +1,25 @@
+import { type } from 'arktype';
+
+export const LOWEST_CHUNK_WORD_COUNT = 20;
+export const HIGHEST_CHUNK_WORD_COUNT = 2000;
+
+const wordCountSchema = type('number.integer')
+  .atLeast(LOWEST_CHUNK_WORD_COUNT)
+  .atMost(HIGHEST_CHUNK_WORD_COUNT);
+
+export const chunkRangeSchema = type({
+  chunkMinWords: wordCountSchema,
+  chunkMaxWords: wordCountSchema,
+}).narrow(
+  (range, context) =>
+    range.chunkMinWords < range.chunkMaxWords || context.mustBe('a range with chunkMinWords < chunkMaxWords'),
+);
+
+export type ChunkRange = typeof chunkRangeSchema.infer;
+
+export type ChunkSize = 'short' | 'in-range' | 'long';
+
+export function getChunkSize(wordCount: number, range: ChunkRange): ChunkSize {
+  if (wordCount < range.chunkMinWords) return 'short';
+  return wordCount > range.chunkMaxWords ? 'long' : 'in-range';
+}

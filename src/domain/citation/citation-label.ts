@@ -1,0 +1,47 @@
+export interface LabelFields {
+  title: string;
+  authors: string | null;
+  year: number | null;
+}
+
+const MIN_AUTHOR_COUNT_FOR_ET_AL = 3;
+const SUFFIX_LETTERS = 'abcdefghijklmnopqrstuvwxyz';
+
+function abbreviateAuthors(authors: string): string {
+  const names = authors.split(';').filter((name) => name.trim() !== '');
+  return names.length >= MIN_AUTHOR_COUNT_FOR_ET_AL ? `${names[0].trim()} et al.` : authors;
+}
+
+function formatLabel({ title, authors, year }: LabelFields, suffix: string): string {
+  const label = authors
+    ? `${abbreviateAuthors(authors)} (${year === null ? 'n.d.' : `${year}${suffix}`}), ${title}`
+    : `${title}${year === null ? '' : ` (${year}${suffix})`}`;
+  return year === null && suffix !== '' ? `${label} ${suffix}` : label;
+}
+
+/** Returns "" for 0, then "a" to "z", "aa", "ab" and so on. */
+function getSuffix(clashCount: number): string {
+  if (clashCount === 0) return '';
+  const letterCount = SUFFIX_LETTERS.length;
+  return (
+    getSuffix(Math.floor((clashCount - 1) / letterCount)) + SUFFIX_LETTERS[(clashCount - 1) % letterCount]
+  );
+}
+
+// Uppercasing first folds "ß" with "ss" and "ς" with "σ".
+function foldCase(label: string): string {
+  return label.normalize('NFC').toUpperCase().toLowerCase();
+}
+
+export function isLabelTaken(label: string, existingLabels: readonly string[]): boolean {
+  return existingLabels.map(foldCase).includes(foldCase(label));
+}
+
+/** Returns "Author (Year), Title", with the first letter suffix that avoids every one of `existingLabels`. */
+export function createUniqueLabel(fields: LabelFields, existingLabels: readonly string[]): string {
+  const takenLabels = new Set(existingLabels.map(foldCase));
+  for (let clashCount = 0; ; clashCount++) {
+    const label = formatLabel(fields, getSuffix(clashCount));
+    if (!takenLabels.has(foldCase(label))) return label;
+  }
+}
