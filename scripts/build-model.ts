@@ -1,0 +1,27 @@
+// Usage: npm run build:model -- VOCAB_DIRECTORY
+// Rebuilds assets/model from the GloVe vectors of spaCy's en_core_web_lg 3.8.0. See docs/embedding-model.md.
+import fs from 'node:fs';
+import path from 'node:path';
+import { buildEncoderModel } from './build-model/encoder-graph';
+import { buildScorerModel } from './build-model/scorer-graph';
+import { readWordVectors } from './build-model/spacy-vocabulary';
+import { buildTermTable } from './build-model/term-table';
+
+const OUTPUT_DIRECTORY = 'assets/model';
+
+function writeAsset(fileName: string, content: Uint8Array | string): void {
+  const filePath = path.join(OUTPUT_DIRECTORY, fileName);
+  fs.writeFileSync(filePath, content);
+  console.log(`${filePath}: ${fs.statSync(filePath).size} bytes`);
+}
+
+const vocabDirectory = process.argv[2];
+if (vocabDirectory === undefined) {
+  console.error('Usage: npm run build:model -- VOCAB_DIRECTORY');
+  process.exit(2);
+}
+
+const entries = buildTermTable(readWordVectors(vocabDirectory));
+writeAsset('vocabulary.txt', entries.map(({ term }) => term).join('\n'));
+writeAsset('encoder.onnx', buildEncoderModel(entries));
+writeAsset('scorer.onnx', buildScorerModel());
