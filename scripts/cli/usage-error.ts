@@ -1,0 +1,2 @@
+/** Invalid command-line arguments. The CLI prints `message` and the usage text. */
+export class UsageError extends Error {}

@@ -1,0 +1,68 @@
+import { runTransaction } from '../../db/database';
+import { markCorpusEdited } from '../../db/queries/change-tracking';
+import { getSource } from '../../db/queries/records';
+import { listOtherLabels, updateSourceRow } from '../../db/queries/source-rows';
+import type { Source } from '../../db/schema/sources';
+import { createInitialCitation } from '../../domain/import/initial-citation';
+import type { AppContext } from '../app-context';
+import { createPathWithRows } from '../files/file-transactions';
+import { getSourceDirectory } from '../files/storage-paths';
+import { createCheckpoint, type JobOptions } from '../jobs/job';
+import { writeContentFile } from '../sources/content-file';
+import { readOriginalFile, type CoverImage } from '../sources/read-original-file';
+import { writeFile } from '../sources/write-file';
+import type { ImportProgress } from './import-progress';
+
+export interface ImportedSource {
+  outcome: 'imported';
+  source: Source;
+  /** Null for a PDF, whose sections depend on the extraction settings. */
+  sectionCount: number | null;
+}
+
+/** Takes a source from `imported` to `extracted`: stores its content and cover, and prefills its citation. */
+export async function readSource(
+  context: AppContext,
+  source: Source,
+  { signal, onProgress }: JobOptions<ImportProgress>,
+): Promise<ImportedSource> {
+  const { database } = context;
+  const checkpoint = createCheckpoint(signal);
+  const { content, metadata, cover } = await readOriginalFile(context, source, checkpoint, (progress) =>
+    onProgress?.({ ...progress, stage: `reading-${source.kind}` }),
+  );
+  await writeContentFile(context, source, content, checkpoint);
+  if (cover) await saveCover(context, source, cover);
+  await checkpoint();
+
+  const extractedSource = runTransaction(database, () => {
+    const otherLabels = listOtherLabels(database, source.corpusId, source.id);
+    updateSourceRow(database, source.id, {
+      ...createInitialCitation(source.fileName, metadata, otherLabels),
+      pageCount: content.kind === 'pdf' ? content.content.info.pageCount : null,
+      status: 'extracted',
+    });
+    markCorpusEdited(database, source.corpusId);
+    return getSource(database, source.id);
+  });
+  context.sourceContentCache.set(source.id, content);
+  const sectionCount = content.kind === 'epub' ? content.document.sections.length : null;
+  return { outcome: 'imported', source: extractedSource, sectionCount };
+}
+
+async function saveCover(context: AppContext, source: Source, cover: CoverImage): Promise<void> {
+  const coverPath = `${getSourceDirectory(source.corpusId, source.id)}/cover.${cover.extension}`;
+  try {
+    await createPathWithRows(
+      context,
+      coverPath,
+      () => writeFile(context, coverPath, (write) => write(cover.bytes)),
+      () => {
+        getSource(context.database, source.id);
+        updateSourceRow(context.database, source.id, { coverPath });
+      },
+    );
+  } catch {
+    // The source then shows a generated cover.
+  }
+}

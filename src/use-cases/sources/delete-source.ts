@@ -1,0 +1,19 @@
+import { markCorpusEdited } from '../../db/queries/change-tracking';
+import { purgeDeletedKeywords } from '../../db/queries/keyword-index';
+import { deleteSourceRow, findSource } from '../../db/queries/source-rows';
+import type { AppContext } from '../app-context';
+import { deletePathWithRows } from '../files/file-transactions';
+import { getSourceDirectory } from '../files/storage-paths';
+
+/** Deletes the source with its files, sections and chunks. Does nothing if it is already deleted. */
+export async function deleteSource(context: AppContext, sourceId: string): Promise<void> {
+  const source = findSource(context.database, sourceId);
+  if (source === undefined) return;
+  context.searchCache.clear();
+  context.sourceContentCache.clear();
+  await deletePathWithRows(context, getSourceDirectory(source.corpusId, source.id), () => {
+    deleteSourceRow(context.database, source.id);
+    markCorpusEdited(context.database, source.corpusId);
+    if (source.status === 'chunked' || source.status === 'embedded') purgeDeletedKeywords(context.database);
+  });
+}
