@@ -7,11 +7,18 @@ export interface ChunkSpan {
   lastParagraphOrdinal: number;
 }
 
+export interface CuratedSpan extends ChunkSpan {
+  excluded: boolean;
+}
+
 export interface ChunkContent extends ChunkSpan {
   text: string;
   wordCount: number;
   locator: string;
 }
+
+/** The columns that a chunk's content is derived from. */
+export type ContentRow = Omit<ParagraphRow, 'pageBreaks' | 'regions'>;
 
 const PARAGRAPH_SEPARATOR = '\n\n';
 
@@ -24,10 +31,7 @@ export function sumWordCounts(items: readonly { wordCount: number }[]): number {
 }
 
 /** A footnote follows the paragraph that it interrupted, so the last row does not always end on the last page. */
-export function getChunkLocator(
-  rows: readonly Pick<ParagraphRow, 'page' | 'endPage' | 'pageLabel' | 'endPageLabel'>[],
-  sectionLocator: string,
-): string {
+export function getChunkLocator(rows: readonly ContentRow[], sectionLocator: string): string {
   let first: { page: number; label: string } | undefined;
   let last: typeof first;
   for (const { page, endPage, pageLabel, endPageLabel } of rows) {
@@ -39,7 +43,7 @@ export function getChunkLocator(
 }
 
 export function getChunkContent(
-  sectionRows: readonly ParagraphRow[],
+  sectionRows: readonly ContentRow[],
   span: ChunkSpan,
   sectionLocator: string,
 ): ChunkContent {

@@ -23,3 +23,7 @@ export function getChunkSize(wordCount: number, range: ChunkRange): ChunkSize {
   if (wordCount < range.chunkMinWords) return 'short';
   return wordCount > range.chunkMaxWords ? 'long' : 'in-range';
 }
+
+export function isSameChunkRange(first: ChunkRange, second: ChunkRange): boolean {
+  return first.chunkMinWords === second.chunkMinWords && first.chunkMaxWords === second.chunkMaxWords;
+}

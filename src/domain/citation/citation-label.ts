@@ -45,3 +45,16 @@ export function createUniqueLabel(fields: LabelFields, existingLabels: readonly 
     if (!takenLabels.has(foldCase(label))) return label;
   }
 }
+
+/**
+ * Returns the generated label of a source whose fields change to `fields`. While they give the same text, the
+ * source keeps its suffix, even if the source that it clashed with is gone.
+ */
+export function getFollowingLabel(
+  source: LabelFields & { citationLabel: string; isLabelEdited: boolean },
+  fields: LabelFields,
+  otherLabels: readonly string[],
+): string {
+  const isUnchanged = !source.isLabelEdited && formatLabel(source, '') === formatLabel(fields, '');
+  return isUnchanged ? source.citationLabel : createUniqueLabel(fields, otherLabels);
+}

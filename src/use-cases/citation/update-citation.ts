@@ -1,0 +1,30 @@
+import { type } from 'arktype';
+import { runTransaction } from '../../db/database';
+import { markCorpusEdited } from '../../db/queries/change-tracking';
+import { getSource } from '../../db/queries/records';
+import { listOtherLabels, updateSourceRow } from '../../db/queries/source-rows';
+import { getFollowingLabel, isLabelTaken } from '../../domain/citation/citation-label';
+import { citationSchema, type CitationForm } from '../../domain/citation/citation-schema';
+import { AppError } from '../../domain/errors/app-error';
+import type { AppContext } from '../app-context';
+
+/** Saves the citation form. The labels of other sources never change. */
+export function updateCitation({ database }: AppContext, sourceId: string, form: CitationForm): void {
+  const citation = citationSchema(form);
+  if (citation instanceof type.errors) throw new AppError('invalid-input', citation.summary);
+  const { customLabel, ...fields } = citation;
+
+  runTransaction(database, () => {
+    const source = getSource(database, sourceId);
+    const otherLabels = listOtherLabels(database, source.corpusId, sourceId);
+    if (customLabel !== null && isLabelTaken(customLabel, otherLabels)) {
+      throw new AppError('citation-label-taken', `customLabel "${customLabel}" belongs to another source`);
+    }
+    updateSourceRow(database, sourceId, {
+      ...fields,
+      citationLabel: customLabel ?? getFollowingLabel(source, fields, otherLabels),
+      isLabelEdited: customLabel !== null,
+    });
+    markCorpusEdited(database, source.corpusId);
+  });
+}
