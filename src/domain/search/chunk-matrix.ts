@@ -13,9 +13,10 @@ export interface ChunkMatrix {
 /** What a curator can change without changing an embedding. */
 export interface ChunkWeighting {
   /** The effective weight at each chunk index; 0 for an excluded chunk. */
-  weights: Float64Array;
+  weights: number[];
+  zeroWeightCount: number;
   /** The position of each section in the corpus's document order. */
-  sectionPositionsById: Map<string, number>;
+  sectionPositionsById: ReadonlyMap<string, number>;
 }
 
 export interface WeightedMatrix {

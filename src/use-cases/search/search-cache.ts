@@ -9,11 +9,11 @@ export interface SearchCacheEntry extends WeightedMatrix {
 
 /** Keeps the matrix of the most recently searched corpus in memory. It holds no text. */
 export class SearchCache {
-  /** Serializes loads, so that overlapping searches never hold two matrices. */
+  /** Serializes loads, so that overlapping searches share one matrix. */
   readonly loadMutex = new Mutex();
   entry: SearchCacheEntry | null = null;
 
-  /** Call after storing an embedding, and after deleting a source or a corpus. */
+  /** Call when storing an embedding, and after deleting a source or a corpus. */
   clear(): void {
     this.entry = null;
   }

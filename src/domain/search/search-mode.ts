@@ -1,0 +1,2 @@
+/** Users see `semantic` as "Meaning" and `hybrid` as "Meaning + words". */
+export type SearchMode = 'semantic' | 'hybrid';
