@@ -1,8 +1,9 @@
-import { sql } from 'drizzle-orm';
+import { DrizzleError, sql } from 'drizzle-orm';
 import { drizzle } from 'drizzle-orm/expo-sqlite/driver';
 import { migrate } from 'drizzle-orm/expo-sqlite/migrator';
 import type { BaseSQLiteDatabase } from 'drizzle-orm/sqlite-core';
 import type { SQLiteDatabase } from 'expo-sqlite';
+import { AppError } from '../domain/errors/app-error';
 import migrations from './migrations/migrations';
 import type { SqliteClient } from './sqlite-client';
 
@@ -13,7 +14,9 @@ export async function openDatabase(client: SqliteClient): Promise<Database> {
   const database = drizzle(client as SQLiteDatabase);
   // A migration that rebuilds a table would cascade into its children with foreign keys on.
   database.run(sql`PRAGMA foreign_keys = OFF`);
-  await migrate(database, migrations);
+  await migrate(database, migrations).catch((error: unknown) => {
+    throw unwrapDriverError(error);
+  });
   database.run(sql`PRAGMA foreign_keys = ON`);
   // Overwrites deleted rows, so that deleted text does not remain in the file.
   database.get(sql`PRAGMA secure_delete = ON`);
@@ -32,8 +35,13 @@ export function runTransaction<Result>(database: Database, task: () => Result): 
     return result;
   } catch (error) {
     rollBackIfActive(database);
-    throw error;
+    throw unwrapDriverError(error);
   }
+}
+
+/** drizzle wraps the errors of raw statements, which would hide the client's `not-enough-space`. */
+function unwrapDriverError(error: unknown): unknown {
+  return error instanceof DrizzleError && error.cause instanceof AppError ? error.cause : error;
 }
 
 function rollBackIfActive(database: Database): void {

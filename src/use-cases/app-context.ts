@@ -2,6 +2,7 @@ import { Mutex } from 'async-mutex';
 import { openDatabase, type Database } from '../db/database';
 import type { Services } from '../platform/services';
 import { SearchCache } from './search/search-cache';
+import { SourceContentCache } from './sources/source-content-cache';
 
 /** The first parameter of every use case. */
 export interface AppContext extends Services {
@@ -9,6 +10,7 @@ export interface AppContext extends Services {
   /** Serializes exports, backups, restores and key changes, which read or extend the version chain. */
   publishingMutex: Mutex;
   searchCache: SearchCache;
+  sourceContentCache: SourceContentCache;
 }
 
 export async function createAppContext(services: Services): Promise<AppContext> {
@@ -17,5 +19,6 @@ export async function createAppContext(services: Services): Promise<AppContext> 
     database: await openDatabase(services.sqliteClient),
     publishingMutex: new Mutex(),
     searchCache: new SearchCache(),
+    sourceContentCache: new SourceContentCache(),
   };
 }

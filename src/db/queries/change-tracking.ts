@@ -13,8 +13,8 @@ export function markCorpusEdited(database: Database, corpusId: string): void {
     .run();
 }
 
-/** Sets each of the corpus's chunked sources to `embedded` or `chunked`, from the status of its chunks. */
-export function refreshSourceStatuses(database: Database, corpusId: string): void {
+/** Sets the corpus's chunked sources, or those of `sourceIds`, to `embedded` or `chunked` from their chunks. */
+export function refreshSourceStatuses(database: Database, corpusId: string, sourceIds?: string[]): void {
   const unembeddedChunks = database
     .select({ rowId: chunks.rowId })
     .from(chunks)
@@ -28,6 +28,12 @@ export function refreshSourceStatuses(database: Database, corpusId: string): voi
   database
     .update(sources)
     .set({ status: sql`CASE WHEN EXISTS ${unembeddedChunks} THEN 'chunked' ELSE 'embedded' END` })
-    .where(and(eq(sources.corpusId, corpusId), inArray(sources.status, ['chunked', 'embedded'])))
+    .where(
+      and(
+        eq(sources.corpusId, corpusId),
+        inArray(sources.status, ['chunked', 'embedded']),
+        sourceIds && inArray(sources.id, sourceIds),
+      ),
+    )
     .run();
 }

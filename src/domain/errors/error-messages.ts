@@ -1,6 +1,7 @@
 import { AppError } from './app-error';
 import { BACKUP_ERROR_MESSAGES } from './backup-error-messages';
 import { BUNDLE_ERROR_MESSAGES } from './bundle-error-messages';
+import { CURATION_ERROR_MESSAGES } from './curation-error-messages';
 import { DOCUMENT_ERROR_MESSAGES } from './document-error-messages';
 
 const ERROR_MESSAGES = {
@@ -13,6 +14,7 @@ const ERROR_MESSAGES = {
   'citation-label-taken': 'Another source in this corpus already uses this label.',
   'database-too-new': 'Your library was saved by a newer version of this app. Update the app to open it.',
   ...DOCUMENT_ERROR_MESSAGES,
+  ...CURATION_ERROR_MESSAGES,
   ...BUNDLE_ERROR_MESSAGES,
   ...BACKUP_ERROR_MESSAGES,
 };

@@ -1,0 +1,127 @@
+import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
+import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
+import Animated, {
+  FadeIn,
+  FadeOut,
+  SlideInDown,
+  SlideOutDown,
+  useAnimatedStyle,
+  useSharedValue,
+  withTiming,
+} from 'react-native-reanimated';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { scheduleOnRN } from 'react-native-worklets';
+import { Text } from '../Text';
+import { MAX_CONTENT_WIDTH, MOTION_DURATION_MS, RADIUS, SCREEN_MARGIN, SPACING } from '../theme/metrics';
+import { createStyles } from '../theme/theme';
+import { useIsSheetCovered } from './OverlayProvider';
+
+const DISMISS_DRAG_DISTANCE = 80;
+
+export interface SheetPanelProps {
+  title: string;
+  subtitle?: string;
+  /** Called by the backdrop, a downward drag, Android's back button and VoiceOver's escape gesture. */
+  onClose: () => void;
+  children: ReactNode;
+}
+
+export function SheetPanel({ title, subtitle, onClose, children }: SheetPanelProps): ReactElement {
+  const styles = useStyles();
+  const { top, bottom } = useSafeAreaInsets();
+  const isCovered = useIsSheetCovered();
+  const dragOffset = useSharedValue(0);
+  const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateY: dragOffset.get() }] }));
+  const dragGesture = Gesture.Pan()
+    .onChange(({ translationY }) => dragOffset.set(Math.max(0, translationY)))
+    .onEnd(({ translationY }) => {
+      dragOffset.set(withTiming(0, { duration: MOTION_DURATION_MS }));
+      if (translationY > DISMISS_DRAG_DISTANCE) scheduleOnRN(onClose);
+    });
+
+  const handleBackPress = useEffectEvent(() => {
+    onClose();
+    return true;
+  });
+  useEffect(() => {
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
+    return () => {
+      subscription.remove();
+      Keyboard.dismiss();
+    };
+  }, []);
+
+  return (
+    <View
+      role="dialog"
+      aria-label={title}
+      aria-modal={!isCovered}
+      aria-hidden={isCovered}
+      onAccessibilityEscape={onClose}
+      style={StyleSheet.absoluteFill}
+    >
+      <Animated.View
+        entering={FadeIn.duration(MOTION_DURATION_MS)}
+        exiting={FadeOut.duration(MOTION_DURATION_MS)}
+        style={styles.backdrop}
+      >
+        <Pressable role="button" aria-label="Dismiss" onPress={() => onClose()} style={styles.dismissArea} />
+      </Animated.View>
+      <KeyboardAvoidingView
+        behavior="padding"
+        keyboardVerticalOffset={-bottom}
+        style={[styles.frame, { paddingTop: top + SPACING.xxl }]}
+      >
+        <Animated.View
+          entering={SlideInDown.duration(MOTION_DURATION_MS)}
+          exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
+          style={styles.slide}
+        >
+          <Animated.View style={[styles.panel, { paddingBottom: bottom + SPACING.lg }, dragStyle]}>
+            <GestureDetector gesture={dragGesture}>
+              <View collapsable={false} style={styles.header}>
+                <View style={styles.handle} />
+                <Text role="heading" preset="title" numberOfLines={3}>
+                  {title}
+                </Text>
+                {subtitle !== undefined && (
+                  <Text preset="secondary" color="textSecondary">
+                    {subtitle}
+                  </Text>
+                )}
+              </View>
+            </GestureDetector>
+            {children}
+          </Animated.View>
+        </Animated.View>
+      </KeyboardAvoidingView>
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
+  dismissArea: { flex: 1 },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  slide: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 },
+  panel: {
+    flexShrink: 1,
+    paddingHorizontal: SCREEN_MARGIN,
+    borderTopLeftRadius: RADIUS.sheet,
+    borderTopRightRadius: RADIUS.sheet,
+    backgroundColor: colors.background,
+    boxShadow: `0 0 0 1px ${colors.border}`,
+  },
+  header: { gap: 2, paddingBottom: SPACING.lg },
+  handle: {
+    width: 36,
+    height: 5,
+    alignSelf: 'center',
+    marginTop: SPACING.sm,
+    marginBottom: SPACING.lg,
+    borderRadius: RADIUS.pill,
+    backgroundColor: colors.border,
+  },
+}));
