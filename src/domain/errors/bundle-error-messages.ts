@@ -3,7 +3,6 @@ export const BUNDLE_ERROR_MESSAGES = {
   'export-no-chunks': 'No chunks are included, so there is nothing to export.',
   'export-write-failed': 'The file was not saved correctly, so no version was used. Try again.',
   'export-file-missing': 'The file of this version is no longer on this phone.',
-  'export-file-altered': 'The file of this version has changed since it was exported.',
   'signing-key-missing': 'The private signing key is no longer on this phone. Generate a new key to export.',
   'signing-key-unreadable': 'The signing key could not be read from this phone’s secure storage.',
   'bundle-unrecognized': 'This file is not a corpus bundle.',
