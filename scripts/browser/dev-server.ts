@@ -42,7 +42,7 @@ export async function startDevServer(extraArguments: readonly string[] = []): Pr
   const child = spawn('npm', ['run', '-s', 'dev', '--', '--port', String(port), ...extraArguments], {
     detached: true,
     stdio: 'ignore',
-    env: { ...process.env, BROWSER: 'none', NODE_ENV: undefined },
+    env: { ...process.env, BROWSER: 'none', NODE_ENV: 'development' },
   });
   // A negative pid signals the whole process group, which includes Metro.
   const stop = (): void => void (child.pid && process.kill(-child.pid));
