@@ -3,41 +3,39 @@ import { listUnembeddedChunks, type UnembeddedChunk } from '../../db/queries/emb
 import { getCorpus } from '../../db/queries/records';
 import type { AppContext } from '../app-context';
 import { createCheckpoint, type JobOptions, type Progress } from '../jobs/job';
-import { embedBatch } from './embed-batch';
+import { CHUNK_GROUP_SIZE, embedChunkGroup } from './embed-chunk-group';
 import { waitForForeground } from './wait-for-foreground';
-
-const EMBEDDING_BATCH_SIZE = 16;
 
 export interface EmbeddingProgress extends Progress {
   counts: Omit<ChunkCounts, 'total'>;
-  /** The first chunk of the latest batch; null before the first batch. */
-  currentChunk: Pick<UnembeddedChunk, 'sectionId' | 'locator'> | null;
+  /** Null until the first chunks are stored. */
+  latestChunk: Pick<UnembeddedChunk, 'sectionId' | 'locator'> | null;
   isPaused: boolean;
 }
 
-/** Derives the counts from the batch, because a query for each batch would make the job quadratic. */
+/** Derives the counts from `processedChunks`, because counting in the database would make the job quadratic. */
 function advanceProgress(
   { completedCount, totalCount, counts }: EmbeddingProgress,
-  batch: readonly UnembeddedChunk[],
-  storedCount: number,
+  processedChunks: readonly UnembeddedChunk[],
 ): EmbeddingProgress {
-  const staleCount = batch.filter((chunk) => chunk.status === 'stale').length;
+  const staleCount = processedChunks.filter((chunk) => chunk.status === 'stale').length;
+  const { sectionId, locator } = processedChunks[processedChunks.length - 1];
   return {
-    completedCount: Math.min(totalCount, completedCount + batch.length),
+    completedCount: Math.min(totalCount, completedCount + processedChunks.length),
     totalCount,
     counts: {
-      pending: Math.max(0, counts.pending - (batch.length - staleCount)),
+      pending: Math.max(0, counts.pending - (processedChunks.length - staleCount)),
       stale: Math.max(0, counts.stale - staleCount),
-      embedded: counts.embedded + storedCount,
+      embedded: counts.embedded + processedChunks.length,
     },
-    currentChunk: { sectionId: batch[0].sectionId, locator: batch[0].locator },
+    latestChunk: { sectionId, locator },
     isPaused: false,
   };
 }
 
 /**
- * Embeds every pending or stale chunk of the corpus, whatever its weight. Each batch commits on its own, so a
- * cancelled or failed job keeps its finished chunks. The job pauses while the app is in the background.
+ * Embeds every pending or stale chunk of the corpus, whatever its weight. A cancelled or failed job keeps
+ * its finished chunks. The job pauses while the app is in the background.
  */
 export async function embedCorpus(
   context: AppContext,
@@ -51,7 +49,7 @@ export async function embedCorpus(
     completedCount: 0,
     totalCount: counts.pending + counts.stale,
     counts,
-    currentChunk: null,
+    latestChunk: null,
     isPaused: false,
   };
   onProgress?.(progress);
@@ -64,9 +62,9 @@ export async function embedCorpus(
       onProgress?.(progress);
     }
     await checkpoint();
-    const batch = listUnembeddedChunks(database, corpusId, EMBEDDING_BATCH_SIZE);
-    if (batch.length === 0) break;
-    progress = advanceProgress(progress, batch, await embedBatch(context, corpusId, batch, checkpoint));
+    const group = listUnembeddedChunks(database, corpusId, CHUNK_GROUP_SIZE);
+    if (group.length === 0) break;
+    progress = advanceProgress(progress, await embedChunkGroup(context, corpusId, group, checkpoint));
     onProgress?.(progress);
   }
   // Throws `not-found` if the job ran out of chunks because the corpus was deleted.

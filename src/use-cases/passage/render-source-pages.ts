@@ -32,7 +32,7 @@ export async function renderSourcePages(
       const { jpegBase64, width, height } = await document.renderPage(page, PAGE_PIXEL_WIDTH);
       renderedPages.push({
         page,
-        label: document.info.pageLabels[page - 1],
+        label: document.info.pageLabels[page - 1] || String(page),
         imageUri: `data:image/jpeg;base64,${jpegBase64}`,
         aspectRatio: width / height,
       });
