@@ -41,3 +41,7 @@ export function openExternalFile(filePath: string): ExternalFile {
     release: async () => {},
   };
 }
+
+export async function openSampleDocument(): Promise<ExternalFile> {
+  return openExternalFile('assets/sample/curating-guide.epub');
+}

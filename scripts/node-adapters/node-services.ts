@@ -5,7 +5,7 @@ import { createOnnxVectorScorer } from '../../src/domain/search/vector-scorer';
 import { createOpensslCryptoProvider } from '../../src/platform/openssl-crypto-provider';
 import type { Services } from '../../src/platform/services';
 import { createMemorySecretStore } from './memory-secret-store';
-import { openExternalFile } from './node-file';
+import { openSampleDocument } from './node-file';
 import { createNodeFileStore } from './node-file-store';
 import { createNodeOnnxRuntime } from './node-onnx-runtime';
 import { createNodePdfEngine } from './node-pdf-engine';
@@ -34,6 +34,6 @@ export function createNodeServices(dataDirectory: string): Services {
     PdfEngineHost: () => null,
     embedder: createOnnxEmbedder(onnxRuntime),
     vectorScorer: createOnnxVectorScorer(onnxRuntime),
-    openSampleDocument: async () => openExternalFile('assets/sample.epub'),
+    openSampleDocument,
   };
 }

@@ -7,9 +7,6 @@ export function createNodeSqliteClient(databasePath: string): SqliteClient {
   const database = new BetterSqlite3(databasePath);
   // SQLite's own default, which better-sqlite3 changes and expo-sqlite keeps.
   database.pragma('foreign_keys = OFF');
-  const selectLastWrite = database.prepare<[], { changes: number; lastInsertRowId: number }>(
-    'SELECT changes() AS changes, last_insert_rowid() AS lastInsertRowId',
-  );
 
   return createSqliteClient((sql) => {
     const statement = database.prepare(sql);
@@ -19,9 +16,7 @@ export function createNodeSqliteClient(databasePath: string): SqliteClient {
           const { changes, lastInsertRowid } = statement.run(parameters);
           return { changes, lastInsertRowId: Number(lastInsertRowid), rows: [] };
         }
-        const rows = statement.raw(rowFormat === 'array').all(parameters);
-        const lastWrite = statement.readonly ? undefined : selectLastWrite.get();
-        return { changes: 0, lastInsertRowId: 0, ...lastWrite, rows };
+        return { changes: 0, lastInsertRowId: 0, rows: statement.raw(rowFormat === 'array').all(parameters) };
       },
       // better-sqlite3 finalizes a statement when it is garbage collected.
       finalize() {},

@@ -1,9 +1,10 @@
 import type { SqliteClient, SqliteResult, SqliteValue } from '../db/sqlite-client';
 import { AppError } from '../domain/errors/app-error';
 
-export type RowFormat = 'object' | 'array';
+type RowFormat = 'object' | 'array';
 
-export interface StatementResult {
+/** `changes` and `lastInsertRowId` are meaningful only for a write without RETURNING. */
+interface StatementResult {
   changes: number;
   lastInsertRowId: number;
   rows: unknown[];

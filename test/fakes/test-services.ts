@@ -1,6 +1,6 @@
 import nodeCrypto from 'node:crypto';
 import { createMemorySecretStore } from '../../scripts/node-adapters/memory-secret-store';
-import { openExternalFile } from '../../scripts/node-adapters/node-file';
+import { openSampleDocument } from '../../scripts/node-adapters/node-file';
 import { createNodePdfEngine } from '../../scripts/node-adapters/node-pdf-engine';
 import { createNodeSqliteClient } from '../../scripts/node-adapters/node-sqlite-client';
 import { createIncomingFileQueue } from '../../src/platform/incoming-file-queue';
@@ -37,7 +37,7 @@ function createDefaultServices(overrides: Partial<Services>) {
     PdfEngineHost: () => null,
     embedder: createHashedEmbedder(),
     vectorScorer: createLoopVectorScorer(),
-    openSampleDocument: async () => openExternalFile('assets/sample.epub'),
+    openSampleDocument,
   } satisfies Services;
 }
 
