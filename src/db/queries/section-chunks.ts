@@ -1,7 +1,7 @@
-import { and, count, eq, sql } from 'drizzle-orm';
+import { and, asc, count, desc, eq, exists, gt, lt, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { chunks, type Chunk } from '../schema/chunks';
-import { sections } from '../schema/sections';
+import { sections, type Section } from '../schema/sections';
 import { insertRows } from './insert-rows';
 
 const layoutColumns = {
@@ -79,6 +79,26 @@ export function countSourceChunks(database: Database, corpusId: string, sourceId
     .where(and(eq(chunks.corpusId, corpusId), eq(chunks.sourceId, sourceId)))
     .all();
   return chunkCount;
+}
+
+/** Returns the nearest section of the same source that has chunks. */
+export function findAdjacentSection(
+  database: Database,
+  { sourceId, ordinal }: Section,
+  direction: 'previous' | 'next',
+): Pick<Section, 'id' | 'heading'> | undefined {
+  const [compare, order] = direction === 'next' ? [gt, asc] : [lt, desc];
+  const sectionChunks = database
+    .select({ rowId: chunks.rowId })
+    .from(chunks)
+    .where(eq(chunks.sectionId, sections.id));
+  return database
+    .select({ id: sections.id, heading: sections.heading })
+    .from(sections)
+    .where(and(eq(sections.sourceId, sourceId), compare(sections.ordinal, ordinal), exists(sectionChunks)))
+    .orderBy(order(sections.ordinal))
+    .limit(1)
+    .get();
 }
 
 /** Returns the chunk's corpus id, or undefined if no chunk has `chunkId`. */

@@ -1,8 +1,7 @@
 import type { Checkpoint } from '../checkpoint';
 import type { ParsedSection } from '../parsed-document';
 import { detectNoise } from '../text/noise-detection';
-
-export type NoiseKind = NonNullable<ReturnType<typeof detectNoise>>;
+import type { NoiseKind } from '../text/noise-headings';
 
 // The children of an index are its letters, and those of a licence its clauses. A contents or copyright page
 // can be the parent of real chapters.

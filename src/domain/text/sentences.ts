@@ -19,7 +19,7 @@ const ABBREVIATIONS = new Set(
 
 // French typography puts a space inside its quotation marks.
 const CLOSING_MARKS = String.raw`(?:["'”’“«»›)\]」』）】》]|\s»(?=\s))*`;
-const NOTE_MARKER = String.raw`(?:\s?\[[\d,–\- ]{1,20}\]|\s?[⁰¹²³⁴-⁹]+|[*†‡]+|(?<!\d\.?)\d{1,3}(?:[,–-]\d{1,3}){0,8})`;
+const NOTE_MARKER = String.raw`(?:\s?\[[\d,–\- ]{1,20}\]|\s?[⁰¹²³⁴-⁹][⁰¹²³⁴-⁹˒⁻,–]*|[*†‡]+|(?<!\d\.?)\d{1,3}(?:[,–-]\d{1,3}){0,8})`;
 const SENTENCE_END = new RegExp(`([.?!…。！？؟۔।॥]+)${CLOSING_MARKS}${NOTE_MARKER}{0,4}(\\s*)`, 'g');
 const FULL_WIDTH_SENTENCE_END = /^[。！？]+[」』）】》”’]*(?:\[\d+\]|[⁰¹²³⁴-⁹]+)*/;
 
