@@ -40,7 +40,13 @@ export function Screen({
     () => ({
       title,
       headerTitle: hasLargeTitle && !isScrolled ? '' : title,
-      headerRight: headerRight ? () => <View style={styles.headerRight}>{headerRight}</View> : undefined,
+      headerRight: headerRight
+        ? () => (
+            <View testID="header-actions" style={styles.headerRight}>
+              {headerRight}
+            </View>
+          )
+        : undefined,
     }),
     [title, hasLargeTitle, isScrolled, headerRight, styles],
   );

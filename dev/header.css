@@ -1,0 +1,12 @@
+/* Gives the browser's stand-in for the native header the target size and margins that a phone provides. */
+[aria-label$=' back'] {
+  min-width: 44px;
+  min-height: 44px;
+  align-items: center;
+  justify-content: center;
+  margin-inline: 8px !important;
+}
+
+[data-testid='header-actions'] {
+  margin-right: 9px;
+}
