@@ -61,8 +61,10 @@ export class BlockBuilder {
       this.addCode(rawText, style);
       return;
     }
-    const run = cleanLine(rawText.replace(WRAPPED_CJK, '$1'));
-    if (this.separator === '' && /\s/.test(rawText[0])) this.separator = ' ';
+    if (this.separator === '' && /^\s/.test(rawText)) this.separator = ' ';
+    const trimmedText = rawText.trim();
+    if (trimmedText === '') return;
+    const run = cleanLine(trimmedText.includes('\n') ? trimmedText.replace(WRAPPED_CJK, '$1') : trimmedText);
     if (run === '') return;
     this.addRun(run, style);
     if (/\s/.test(rawText[rawText.length - 1])) this.separator = ' ';

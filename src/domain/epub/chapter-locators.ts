@@ -1,8 +1,8 @@
 import type { ParsedSection } from '../parsed-document';
 import { isChapterLabel, parseChapterNumber, type ChapterNumber } from './chapter-numbers';
-import { FRONT_MATTER_TITLE } from './section-starts';
 
 const MAX_TITLE_LOCATOR_LENGTH = 80;
+const DOTTED_NUMBER = /^\d+\.\d/;
 
 type OutlineSection = Omit<ParsedSection, 'locator'>;
 
@@ -18,33 +18,42 @@ function findOwnNumber({ heading, paragraphs }: OutlineSection): ChapterNumber |
   return parseChapterNumber(heading) ?? (isChapterLabel(firstText) ? parseChapterNumber(firstText) : null);
 }
 
-/** A bare number counts if a sibling continues it. That rules out titles such as "10 Ways to Listen". */
+/**
+ * A bare number is a chapter's if a child extends it ("3.1" under "3"), and is kept if a sibling continues it.
+ * That rules out titles such as "10 Ways to Listen".
+ */
 function listTrustedNumbers(sections: readonly OutlineSection[]): (ChapterNumber | null)[] {
   const numbers = sections.map(findOwnNumber);
-  const keys = new Set(numbers.map((number, index) => `${sections[index].parentIndex}/${number?.value}`));
+  const childKeys = new Set(
+    numbers.map((number, index) => `${sections[index].parentIndex}/${number?.value}`),
+  );
+  const parentsOfDottedNumbers = new Set(
+    sections.filter(({ heading }) => DOTTED_NUMBER.test(heading)).map((section) => section.parentIndex),
+  );
   return numbers.map((number, index) => {
     if (number?.kind !== 'bare') return number;
     const { parentIndex, heading } = sections[index];
-    const isInSequence = [-1, 1].some((step) => keys.has(`${parentIndex}/${number.value + step}`));
+    const isExtended = parentsOfDottedNumbers.has(index) && childKeys.has(`${index}/${number.value}`);
+    if (isExtended && !DOTTED_NUMBER.test(heading)) return { ...number, kind: 'chapter' };
+    const isInSequence = [-1, 1].some((step) => childKeys.has(`${parentIndex}/${number.value + step}`));
     return isInSequence || /^\d+\./.test(heading) ? number : null;
   });
 }
 
 /** Returns the indexes of the sections that group chapters: parts, and the entry for the book as a whole. */
-function findContainers(
-  sections: readonly OutlineSection[],
-  numbers: (ChapterNumber | null)[],
-): Set<number | null> {
-  const containers = new Set<number | null>([null]);
-  // Front matter can precede the entry for the book.
+function findContainers(sections: readonly OutlineSection[], numbers: (ChapterNumber | null)[]): Set<number> {
+  const containers = new Set<number>();
+  // Front matter or a contents page can precede the entry for the book.
   const lastRootIndex = sections.map((section) => section.parentIndex).lastIndexOf(null);
-  const hasOneRoot =
-    lastRootIndex === 0 || (lastRootIndex === 1 && sections[0].heading === FRONT_MATTER_TITLE);
-  if (hasOneRoot && numbers[lastRootIndex] === null) containers.add(lastRootIndex);
+  if (lastRootIndex <= 1 && lastRootIndex < sections.length - 1 && numbers[lastRootIndex] === null)
+    containers.add(lastRootIndex);
   numbers.forEach((number, index) => {
     if (number?.kind === 'part') containers.add(index);
-    if (number?.kind === 'chapter' && numbers[sections[index].parentIndex ?? index]?.kind !== 'chapter') {
-      containers.add(sections[index].parentIndex);
+    if (number?.kind !== 'chapter') return;
+    let ancestorIndex = sections[index].parentIndex;
+    while (ancestorIndex !== null && numbers[ancestorIndex]?.kind !== 'chapter') {
+      containers.add(ancestorIndex);
+      ancestorIndex = sections[ancestorIndex].parentIndex;
     }
   });
   return containers;

@@ -37,13 +37,13 @@ const LAYOUTS_BY_ELEMENT_NAME = new Map(
 );
 
 // Tokens of epub:type, role and class: the EPUB and DPUB-ARIA vocabularies, and the class names of Sphinx,
-// Pandoc, DocBook and Project Gutenberg.
+// Pandoc, DocBook, SiSU and Project Gutenberg.
 const TOKENS_BY_ROLE: Record<ElementRole, string> = {
   navigation: 'toc doc-toc page-list doc-pagelist landmarks loi lot',
   'page-break': 'pagebreak doc-pagebreak pagenum pageno page-number x-ebookmaker-pageno',
-  'line-number': 'lnum linenum lineno linenos line-number',
+  'line-number': 'lnum linenum lineno linenos line-number ocn',
   backlink: 'backlink doc-backlink footnote-back headerlink',
-  'note-marker': 'noteref doc-noteref footnote-ref footnote-reference fnanchor',
+  'note-marker': 'noteref doc-noteref footnote-ref footnote-reference fnanchor brackets',
   note: 'footnote doc-footnote sidenote marginnote',
   verse: 'z3998:verse z3998:poem z3998:song poem poetry verse stanza linegroup line-block lg',
   'verse-line': 'line verse-line',
@@ -60,13 +60,12 @@ export function getElementLayout(name: string): ElementLayout {
   return LAYOUTS_BY_ELEMENT_NAME.get(name) ?? 'inline';
 }
 
+// Finds a whole token without splitting the value, which most elements have and few match.
+const ROLE_TOKEN = new RegExp(`(?:^| )(${[...ROLES_BY_TOKEN.keys()].join('|')})(?= |$)`, 'i');
+
 function findRole(attributeValue: string | undefined): ElementRole | undefined {
-  if (attributeValue === undefined) return undefined;
-  for (const token of attributeValue.toLowerCase().split(' ')) {
-    const role = ROLES_BY_TOKEN.get(token);
-    if (role) return role;
-  }
-  return undefined;
+  const match = attributeValue === undefined ? null : ROLE_TOKEN.exec(attributeValue);
+  return match ? ROLES_BY_TOKEN.get(match[1].toLowerCase()) : undefined;
 }
 
 export function getElementRole(attributes: Attributes): ElementRole | undefined {

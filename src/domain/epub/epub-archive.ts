@@ -7,7 +7,10 @@ import type { ZipEntry } from '../zip/zip-format';
 import { openZipArchive, type ZipArchive } from '../zip/zip-reader';
 import { resolveHref } from './href';
 
+export const CONTAINER_PATH = 'META-INF/container.xml';
+
 export interface EpubArchive extends ZipArchive {
+  /** `path` is relative to the root of the book, as is the `name` of every entry. */
   findEntry(path: string): ZipEntry | undefined;
   /** Counts `entries` against the markup limit, before any of them is inflated. */
   reserveMarkup(entries: readonly ZipEntry[]): void;
@@ -18,6 +21,16 @@ export interface EpubArchive extends ZipArchive {
 /** Books made on macOS or Windows can spell a name differently in a link and in the archive. */
 function foldPath(path: string): string {
   return resolveHref('', path).path.normalize('NFC').toLowerCase();
+}
+
+/** A book that was zipped together with its directory has that directory before every name. */
+function rebaseEntries(entries: readonly ZipEntry[]): readonly ZipEntry[] {
+  const containers = entries.filter((entry) => entry.name.endsWith(CONTAINER_PATH));
+  if (containers.length !== 1 || containers[0].name === CONTAINER_PATH) return entries;
+  const rootDirectory = containers[0].name.slice(0, -CONTAINER_PATH.length);
+  return entries
+    .filter((entry) => entry.name.startsWith(rootDirectory))
+    .map((entry) => ({ ...entry, name: entry.name.slice(rootDirectory.length) }));
 }
 
 function createTextDecoder(entry: ZipEntry): (bytes?: Uint8Array) => string {
@@ -33,16 +46,18 @@ function createTextDecoder(entry: ZipEntry): (bytes?: Uint8Array) => string {
 
 export async function openEpubArchive(source: ByteSource, checkpoint: Checkpoint): Promise<EpubArchive> {
   const archive = await openZipArchive(source);
-  const entriesByName = new Map(archive.entries.map((entry) => [entry.name, entry]));
-  const entriesByFoldedPath = new Map(archive.entries.map((entry) => [foldPath(entry.name), entry]));
+  const entries = rebaseEntries(archive.entries);
+  const entriesByName = new Map(entries.map((entry) => [entry.name, entry]));
+  const entriesByFoldedPath = new Map(entries.map((entry) => [foldPath(entry.name), entry]));
   let markupByteCount = 0;
 
   return {
     ...archive,
+    entries,
     findEntry: (path) => entriesByName.get(path) ?? entriesByFoldedPath.get(foldPath(path)),
 
-    reserveMarkup(entries) {
-      for (const entry of entries) {
+    reserveMarkup(markupEntries) {
+      for (const entry of markupEntries) {
         if (entry.isEncrypted) throw new AppError('epub-drm', `Entry "${entry.name}" has a ZIP password`);
         markupByteCount += entry.byteCount;
       }

@@ -7,6 +7,7 @@ const PLACEHOLDER = /^(?:unknown(?: author)?|untitled|none|\[(?:no data|(?:main 
 const YEAR = /\b(?:1\d|20)\d\d\b/;
 // A time of day shows that a tool stamped the date when it built the file.
 const BUILD_TIMESTAMP = /T\d\d:(?!00:00)/;
+const EMAIL_ADDRESS = / ?<[^<>@]{1,64}@[^<>]{1,255}>/g;
 
 interface MetadataField {
   text: string;
@@ -40,7 +41,9 @@ function getAuthors(root: XmlElement): string | null {
   const creators = listFields(root, 'creator', 'role');
   const authors = creators.filter(({ qualifiers }) => qualifiers.length === 0 || qualifiers.includes('aut'));
   // An anthology is cited by its editors.
-  const names = (authors.length > 0 ? authors : creators).map((creator) => creator.text);
+  const names = (authors.length > 0 ? authors : creators).map((creator) =>
+    creator.text.replace(EMAIL_ADDRESS, ''),
+  );
   return [...new Set(names)].join('; ') || null;
 }
 

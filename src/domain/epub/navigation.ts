@@ -71,48 +71,38 @@ function parseNcx(root: XmlElement): NavigationTrees {
   return { toc: parseNcxPoints(root, 'navpoint'), pageList: parseNcxPoints(root, 'pagetarget') };
 }
 
-function flattenNodes(
-  archive: EpubArchive,
-  basePath: string,
-  rootNodes: NavigationNode[],
-): NavigationEntry[] {
-  const entries: NavigationEntry[] = [];
-  const addEntries = (nodes: NavigationNode[], parent: NavigationEntry | null): void => {
-    for (const { label, href, children } of nodes) {
-      const link = href ? resolveHref(basePath, href) : undefined;
-      const entry = link && archive.findEntry(link.path);
-      const navigationEntry = { label, parent, target: entry ? { entry, fragment: link.fragment } : null };
-      entries.push(navigationEntry);
-      addEntries(children, navigationEntry);
-    }
-  };
-  addEntries(rootNodes, null);
-  return entries;
+type FileFinder = (path: string) => ZipEntry | undefined;
+
+function getFileName(path: string): string {
+  return path.slice(path.lastIndexOf('/') + 1);
 }
 
-async function readNavigationFile(
-  archive: EpubArchive,
-  entry: ZipEntry | undefined,
-  format: 'nav' | 'ncx',
-): Promise<Navigation> {
-  if (!entry) return { toc: [], pageList: [] };
-  const { toc, pageList } =
-    format === 'nav'
-      ? parseNav(await readXmlTree(archive, entry, 'xhtml'))
-      : parseNcx(await readXmlTree(archive, entry, 'xml'));
-  return {
-    toc: flattenNodes(archive, entry.name, toc),
-    pageList: flattenNodes(archive, entry.name, pageList),
-  };
+/** Generators get the directory of a link wrong, so the first spine file of that name is accepted too. */
+function createFileFinder(archive: EpubArchive, spine: ZipEntry[]): FileFinder {
+  const entriesByFileName = new Map([...spine].reverse().map((entry) => [getFileName(entry.name), entry]));
+  return (path) => archive.findEntry(path) ?? entriesByFileName.get(getFileName(path));
+}
+
+function resolveLinks(trees: NavigationTrees, basePath: string, findFile: FileFinder): Navigation {
+  const flattenNodes = (nodes: NavigationNode[], parent: NavigationEntry | null): NavigationEntry[] =>
+    nodes.flatMap(({ label, href, children }) => {
+      const link = href ? resolveHref(basePath, href) : undefined;
+      const entry = link && findFile(link.path);
+      const navigationEntry = { label, parent, target: entry ? { entry, fragment: link.fragment } : null };
+      return [navigationEntry, ...flattenNodes(children, navigationEntry)];
+    });
+  return { toc: flattenNodes(trees.toc, null), pageList: flattenNodes(trees.pageList, null) };
 }
 
 /** Reads the EPUB 3 navigation document, or the NCX if that has no usable table of contents. */
 export async function readNavigation(
   archive: EpubArchive,
-  { navEntry, ncxEntry }: PackageDocument,
+  { spine, navEntry, ncxEntry }: PackageDocument,
 ): Promise<Navigation> {
-  const navigation = await readNavigationFile(archive, navEntry, 'nav');
-  return navigation.toc.some((entry) => entry.target)
-    ? navigation
-    : readNavigationFile(archive, ncxEntry, 'ncx');
+  const findFile = createFileFinder(archive, spine);
+  const navigation = navEntry
+    ? resolveLinks(parseNav(await readXmlTree(archive, navEntry, 'xhtml')), navEntry.name, findFile)
+    : { toc: [], pageList: [] };
+  if (!ncxEntry || navigation.toc.some((entry) => entry.target)) return navigation;
+  return resolveLinks(parseNcx(await readXmlTree(archive, ncxEntry, 'xml')), ncxEntry.name, findFile);
 }

@@ -1,11 +1,10 @@
 // https://www.w3.org/TR/epub-33/#sec-package-doc
 import { AppError } from '../errors/app-error';
 import type { ZipEntry } from '../zip/zip-format';
-import type { EpubArchive } from './epub-archive';
+import { CONTAINER_PATH, type EpubArchive } from './epub-archive';
 import { resolveHref } from './href';
 import { findElements, hasToken, readXmlTree, type XmlElement } from './xml-tree';
 
-const CONTAINER_PATH = 'META-INF/container.xml';
 const NCX_MEDIA_TYPE = 'application/x-dtbncx+xml';
 const BINARY_MEDIA_TYPE = /^(?:image\/(?!svg)|audio\/|video\/|application\/pdf)/;
 
@@ -29,7 +28,7 @@ export interface PackageDocument {
 async function findPackageEntry(archive: EpubArchive): Promise<ZipEntry> {
   const containerEntry = archive.findEntry(CONTAINER_PATH);
   if (!containerEntry) {
-    // An EPUB that lost its container, or was zipped inside a directory, still has a package document.
+    // An EPUB that lost its container still has a package document.
     const hasPackageDocument = archive.entries.some((entry) => entry.name.endsWith('.opf'));
     throw new AppError(
       hasPackageDocument ? 'epub-damaged' : 'unsupported-file-type',

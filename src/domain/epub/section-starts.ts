@@ -3,7 +3,7 @@ import type { NavigationEntry } from './navigation';
 import { isSameTitle } from './section-headings';
 import { findTargetPosition, type SpineContent } from './spine-content';
 
-export const FRONT_MATTER_TITLE = 'Front matter';
+const FRONT_MATTER_TITLE = 'Front matter';
 // Bounds the search for the heading of an entry with a broken link.
 const MAX_SEARCHED_BLOCK_COUNT = 2000;
 

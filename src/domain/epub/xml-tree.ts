@@ -16,7 +16,11 @@ export interface XmlElement {
 
 // HTML mode decodes named entities such as &nbsp; and tolerates unclosed tags. Neither mode expands the
 // entities that a DOCTYPE declares.
-export const XHTML_OPTIONS: ParserOptions = { recognizeSelfClosing: true, recognizeCDATA: true };
+export const XHTML_OPTIONS: ParserOptions = {
+  recognizeSelfClosing: true,
+  recognizeCDATA: true,
+  detachStrings: false,
+};
 const XML_OPTIONS: ParserOptions = { xmlMode: true, lowerCaseTags: true, lowerCaseAttributeNames: true };
 
 // A tree takes many times the memory of its markup. This fits a table of contents of 100,000 entries.

@@ -1,4 +1,4 @@
-import { Inflate } from 'fflate';
+import { Inflate, inflateSync } from 'fflate';
 import type { ByteSource } from '../byte-source';
 import { AppError } from '../errors/app-error';
 import { readCentralDirectory, readRecord } from './central-directory';
@@ -10,6 +10,8 @@ const READ_BYTE_COUNT = 1024 * 1024;
 const INFLATE_STEP_BYTE_COUNT = 16 * 1024;
 // A valid stream yields output at least once for each stored block of 64 KiB. fflate buffers any other input.
 const MAX_STEP_COUNT_WITHOUT_OUTPUT = 8;
+// An entry within both sizes is inflated in one step.
+const SMALL_ENTRY = { compressedByteCount: 64 * 1024, byteCount: 512 * 1024 };
 // Small enough to parse within one time slice on a phone.
 const OUTPUT_BYTE_COUNT = 64 * 1024;
 
@@ -39,7 +41,23 @@ async function streamRawContent(source: ByteSource, entry: ZipEntry, consume: By
   }
 }
 
+/** Inflates into a buffer of the declared size, which avoids the streaming inflater's reallocations. */
+function inflateWholeEntry(entry: ZipEntry, compressedBytes: Uint8Array): Uint8Array {
+  try {
+    // The spare byte reveals content beyond the declared size.
+    return inflateSync(compressedBytes, { out: new Uint8Array(entry.byteCount + 1) });
+  } catch (error) {
+    throw createEntryError(entry, 'is not a valid deflate stream', error);
+  }
+}
+
 function createInflater(entry: ZipEntry, consume: ByteConsumer): ByteConsumer {
+  if (
+    entry.compressedByteCount <= SMALL_ENTRY.compressedByteCount &&
+    entry.byteCount <= SMALL_ENTRY.byteCount
+  ) {
+    return (compressedBytes) => consume(inflateWholeEntry(entry, compressedBytes));
+  }
   let output: Uint8Array = new Uint8Array(0);
   const stream = new Inflate((bytes) => (output = bytes));
   let remainingByteCount = entry.compressedByteCount;
