@@ -109,6 +109,11 @@ export async function verifyBundle(
   };
 }
 
+/** True if `error` says that the file is invalid, false if it could not be checked. */
+export function isInvalidBundleError(error: unknown): boolean {
+  return error instanceof AppError && error.code.startsWith('bundle-');
+}
+
 /** Returns the top-level members. The elements of `chunks` go to the collector, which leaves it empty. */
 async function readMembers(
   reader: JsonStreamReader,

@@ -1,9 +1,8 @@
 import { getExport, listExports } from '../../db/queries/export-rows';
-import { verifyBundle, type VerifiedBundle } from '../../domain/bundle/verify-bundle';
+import { isInvalidBundleError, verifyBundle, type VerifiedBundle } from '../../domain/bundle/verify-bundle';
 import { checkChainLink } from '../../domain/bundle/version-chain';
 import type { ByteSource } from '../../domain/byte-source';
 import type { Checkpoint } from '../../domain/checkpoint';
-import { AppError } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 
@@ -39,7 +38,7 @@ async function readValidBundle(
   try {
     return await verifyBundle(file, crypto, { checkpoint });
   } catch (error) {
-    if (error instanceof AppError && error.code.startsWith('bundle-')) return null;
+    if (isInvalidBundleError(error)) return null;
     throw error;
   }
 }

@@ -1,0 +1,34 @@
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { IconComponent } from '../../ui/Icon';
+import { IconTile } from '../../ui/IconTile';
+import { Text } from '../../ui/Text';
+import type { Tone } from '../../ui/theme/colors';
+import { SPACING } from '../../ui/theme/metrics';
+
+interface HeroProps {
+  icon: IconComponent;
+  tone?: Tone;
+  title: string;
+  subtitle: string;
+}
+
+/** The centered heading of a screen about one bundle. */
+export function Hero({ icon, tone, title, subtitle }: HeroProps): ReactElement {
+  return (
+    <View style={styles.hero}>
+      <IconTile icon={icon} tone={tone} size={56} />
+      <Text role="heading" preset="largeTitle" isCentered style={styles.title}>
+        {title}
+      </Text>
+      <Text preset="secondary" color="textSecondary" isCentered>
+        {subtitle}
+      </Text>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  hero: { alignItems: 'center', paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
+  title: { marginTop: SPACING.md, fontSize: 28, lineHeight: 34 },
+});

@@ -1,0 +1,95 @@
+import FileSearch from 'lucide-react-native/icons/file-search';
+import ShieldX from 'lucide-react-native/icons/shield-x';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+import { isInvalidBundleError } from '../../domain/bundle/verify-bundle';
+import { getErrorMessage } from '../../domain/errors/error-messages';
+import type { ExternalFile } from '../../platform/external-files';
+import { Button } from '../../ui/Button';
+import { Card } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { Screen } from '../../ui/screen/Screen';
+import { ScrollBody } from '../../ui/screen/ScrollBody';
+import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
+import { openBundle, type OpenedBundle } from '../../use-cases/verify/open-bundle';
+import { JobFooter } from '../export/JobFooter';
+import { useAppMutation } from '../shared/use-app-mutation';
+import { useJob } from '../shared/use-job';
+import { BundleDetails } from './BundleDetails';
+
+export function VerifyScreen(): ReactElement {
+  const [fileName, setFileName] = useState('');
+  const job = useJob<ExternalFile, OpenedBundle>((context, file, options) =>
+    openBundle(context, file, options).finally(() => file.release()),
+  );
+  const picking = useAppMutation(
+    ({ documentPicker }) => documentPicker.pickFiles({ filter: 'any', allowsMultiple: false }),
+    {
+      onSuccess: (files) => {
+        if (files.length === 0) return;
+        setFileName(files[0].name);
+        job.run(files[0]);
+      },
+    },
+  );
+
+  const footer = job.isRunning ? (
+    <JobFooter
+      label="Checking the bundle"
+      fraction={job.progress ? job.progress.completedCount / job.progress.totalCount : 0}
+      onCancel={job.cancel}
+    />
+  ) : (
+    <Button label={job.result || job.error ? 'Choose another file' : 'Choose a file'} onPress={picking.run} />
+  );
+  return (
+    <Screen title="Open a bundle" footer={footer}>
+      {job.result ? (
+        <BundleDetails bundle={job.result} />
+      ) : (
+        <ScrollBody>
+          {job.error ? (
+            <Failure error={job.error} fileName={fileName} />
+          ) : (
+            <EmptyState
+              icon={FileSearch}
+              title={job.isRunning ? 'Checking…' : 'Check any bundle'}
+              message={
+                job.isRunning
+                  ? fileName
+                  : 'See whether a .corpus file is intact, who signed it and which sources it holds. Nothing is added to your library.'
+              }
+            />
+          )}
+        </ScrollBody>
+      )}
+    </Screen>
+  );
+}
+
+function Failure({ error, fileName }: { error: Error; fileName: string }): ReactElement {
+  const isInvalid = isInvalidBundleError(error);
+  return (
+    <>
+      <EmptyState
+        icon={ShieldX}
+        tone="danger"
+        title={isInvalid ? 'Not valid' : 'Could not be checked'}
+        message={getErrorMessage(error)}
+      />
+      <Card style={styles.details}>
+        <Text preset="secondary" isStrong numberOfLines={3}>
+          {fileName}
+        </Text>
+        {isInvalid && (
+          <Text selectable preset="caption" color="textSecondary">
+            {`For its author: ${error.message}`}
+          </Text>
+        )}
+      </Card>
+    </>
+  );
+}
+
+const styles = StyleSheet.create({ details: { gap: SPACING.xs } });
