@@ -67,14 +67,16 @@ export class ImportQueue {
     await this.importFile(itemId, file, true);
   }
 
-  /** Reads a source whose status is `error` again. */
+  /** Reads a source whose status is `error` again. Does nothing while a job is running. */
   async retrySource(source: Source): Promise<void> {
+    if (this.snapshot.activity !== null) return;
     const itemId = this.addItem(source.fileName, { status: 'waiting' });
     await this.runImport(itemId, (options) => retryImport(this.context, source.id, options));
   }
 
-  /** Lists sources that were imported earlier, so that `extractAll` includes them. */
-  addImportedSources(sources: readonly Source[]): void {
+  /** Replaces the items by sources that were imported earlier, for `extractAll`. */
+  showImportedSources(sources: readonly Source[]): void {
+    this.clear();
     for (const source of sources) {
       this.addItem(source.fileName, { status: 'imported', sourceId: source.id, sectionCount: null });
     }

@@ -4,6 +4,7 @@ import { deleteSourceRow, findSource } from '../../db/queries/source-rows';
 import type { AppContext } from '../app-context';
 import { deletePathWithRows } from '../files/file-transactions';
 import { getSourceDirectory } from '../files/storage-paths';
+import { hasSavedExtraction } from './source-status';
 
 /** Deletes the source with its files, sections and chunks. Does nothing if it is already deleted. */
 export async function deleteSource(context: AppContext, sourceId: string): Promise<void> {
@@ -14,6 +15,6 @@ export async function deleteSource(context: AppContext, sourceId: string): Promi
   await deletePathWithRows(context, getSourceDirectory(source.corpusId, source.id), () => {
     deleteSourceRow(context.database, source.id);
     markCorpusEdited(context.database, source.corpusId);
-    if (source.status === 'chunked' || source.status === 'embedded') purgeDeletedKeywords(context.database);
+    if (hasSavedExtraction(source)) purgeDeletedKeywords(context.database);
   });
 }
