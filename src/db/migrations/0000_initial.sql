@@ -85,6 +85,11 @@ CREATE TABLE `signing_keys` (
 	`origin` text NOT NULL
 );
 --> statement-breakpoint
+CREATE TABLE `unfinished_restores` (
+	`corpusId` text PRIMARY KEY NOT NULL,
+	FOREIGN KEY (`corpusId`) REFERENCES `corpora`(`id`) ON UPDATE no action ON DELETE cascade
+);
+--> statement-breakpoint
 CREATE TABLE `saved_checks` (
 	`id` text PRIMARY KEY NOT NULL,
 	`corpusId` text NOT NULL,
