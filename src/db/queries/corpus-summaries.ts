@@ -1,8 +1,9 @@
-import { and, desc, eq, getTableColumns, inArray, lte, max, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lte, max, notInArray, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { chunks } from '../schema/chunks';
 import { corpora, type Corpus } from '../schema/corpora';
 import { corpusExports } from '../schema/exports';
+import { unfinishedRestores } from '../schema/restores';
 import { sources, type Source } from '../schema/sources';
 
 export interface CorpusTotals extends Corpus {
@@ -15,7 +16,7 @@ export interface CorpusTotals extends Corpus {
 
 export type SourceCoverFields = Pick<Source, 'id' | 'corpusId' | 'title' | 'sha256' | 'coverPath'>;
 
-/** Returns every corpus with its counts, most recently edited first. */
+/** Returns every corpus with its counts, most recently edited first, except one that is being restored. */
 export function listCorpusTotals(database: Database): CorpusTotals[] {
   const isCorpusChunk = eq(chunks.corpusId, corpora.id);
   const lastVersion = database
@@ -34,6 +35,7 @@ export function listCorpusTotals(database: Database): CorpusTotals[] {
       lastExportedVersion: sql<number | null>`${lastVersion}`,
     })
     .from(corpora)
+    .where(notInArray(corpora.id, database.select().from(unfinishedRestores)))
     .orderBy(desc(corpora.updatedAt))
     .all();
 }

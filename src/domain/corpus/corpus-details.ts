@@ -1,11 +1,11 @@
-import { type } from 'arktype';
+import { type, type Out, type Type } from 'arktype';
 import { AppError } from '../errors/app-error';
 import { cleanLine } from '../text/clean-text';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_DESCRIPTION_LENGTH = 500;
 
-function createLineSchema(maxLength: number) {
+function createLineSchema(maxLength: number): Type<(text: string) => Out<string>> {
   return type('string')
     .pipe((text) => cleanLine(text))
     .narrow(

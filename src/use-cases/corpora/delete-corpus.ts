@@ -1,6 +1,7 @@
 import { deleteCorpusRow } from '../../db/queries/corpus-rows';
 import { purgeDeletedKeywords } from '../../db/queries/keyword-index';
 import type { AppContext } from '../app-context';
+import { deleteBackupFile } from '../backup/backup-file';
 import { deletePathWithRows } from '../files/file-transactions';
 import { getCorpusDirectory } from '../files/storage-paths';
 
@@ -12,4 +13,5 @@ export async function deleteCorpus(context: AppContext, corpusId: string): Promi
     deleteCorpusRow(context.database, corpusId);
     purgeDeletedKeywords(context.database);
   });
+  await deleteBackupFile(context);
 }

@@ -2,6 +2,7 @@ import { markCorpusEdited } from '../../db/queries/change-tracking';
 import { purgeDeletedKeywords } from '../../db/queries/keyword-index';
 import { deleteSourceRow, findSource } from '../../db/queries/source-rows';
 import type { AppContext } from '../app-context';
+import { deleteBackupFile } from '../backup/backup-file';
 import { deletePathWithRows } from '../files/file-transactions';
 import { getSourceDirectory } from '../files/storage-paths';
 import { hasSavedExtraction } from './source-status';
@@ -17,4 +18,5 @@ export async function deleteSource(context: AppContext, sourceId: string): Promi
     markCorpusEdited(context.database, source.corpusId);
     if (hasSavedExtraction(source)) purgeDeletedKeywords(context.database);
   });
+  await deleteBackupFile(context);
 }

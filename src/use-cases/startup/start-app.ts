@@ -4,6 +4,7 @@ import { AppError } from '../../domain/errors/app-error';
 import { DOCUMENT_ERROR_MESSAGES } from '../../domain/errors/document-error-messages';
 import type { Services } from '../../platform/services';
 import { createAppContext, type AppContext } from '../app-context';
+import { discardUnfinishedRestores } from '../backup/discard-unfinished-restores';
 import { markOutdatedEmbeddingsStale } from '../embedding/mark-outdated-embeddings-stale';
 import { deletePendingPaths } from '../files/file-transactions';
 import { TEMPORARY_DIRECTORY } from '../files/storage-paths';
@@ -18,6 +19,7 @@ export async function startApp(services: Services): Promise<AppContext> {
     throw new AppError('database-too-new', 'The database has a migration that this app version lacks');
   }
   await context.fileStore.deletePath(TEMPORARY_DIRECTORY);
+  await discardUnfinishedRestores(context);
   await deletePendingPaths(context);
   markUnreadSourcesFailed(context.database, DOCUMENT_ERROR_MESSAGES['import-interrupted']);
   markOutdatedEmbeddingsStale(context);

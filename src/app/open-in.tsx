@@ -1,0 +1,1 @@
+export { OpenInScreen as default } from '../screens/open-in/OpenInScreen';

@@ -1,0 +1,128 @@
+import { router } from 'expo-router';
+import Archive from 'lucide-react-native/icons/archive';
+import Ellipsis from 'lucide-react-native/icons/ellipsis';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import type { Corpus } from '../../db/schema/corpora';
+import { RowGroup } from '../../ui/Card';
+import { CoverIllustration } from '../../ui/CoverIllustration';
+import { EmptyState } from '../../ui/EmptyState';
+import { formatCount, formatRecentDate } from '../../ui/format';
+import { Icon } from '../../ui/Icon';
+import { IconButton } from '../../ui/IconButton';
+import { Notice } from '../../ui/Notice';
+import { Row } from '../../ui/Row';
+import { PageTitle } from '../../ui/screen/PageTitle';
+import { Screen } from '../../ui/screen/Screen';
+import { ScrollBody } from '../../ui/screen/ScrollBody';
+import { SPACING } from '../../ui/theme/metrics';
+import { getCorpusOverview, type SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
+import type { ImportQueue } from '../../use-cases/import/import-queue';
+import { ImportSheet } from '../import/ImportSheet';
+import { useImportActions } from '../import/use-import-actions';
+import { QueryFallback } from '../shared/QueryFallback';
+import { useAppQuery } from '../shared/use-app-query';
+import { ActionTiles, NextStepButton } from './CorpusActions';
+import { CorpusMenu } from './CorpusMenu';
+import { EmbeddingProgressCard } from './EmbeddingProgressCard';
+import { openSource } from './open-source';
+import { SourceList } from './SourceList';
+import { SourceSharesSection } from './SourceSharesSection';
+
+interface CorpusDetailScreenProps {
+  corpusId: string;
+  importRequest?: string;
+}
+
+export function CorpusDetailScreen({ corpusId, importRequest }: CorpusDetailScreenProps): ReactElement {
+  const query = useAppQuery(['corpus-overview', corpusId], (context) => getCorpusOverview(context, corpusId));
+  const importActions = useImportActions(corpusId, importRequest);
+  const [isMenuVisible, setIsMenuVisible] = useState(false);
+  if (!query.isSuccess) return <QueryFallback query={query} />;
+  const overview = query.data;
+  const { corpus, chunkCounts, sources } = overview;
+
+  const header = (
+    <>
+      <PageTitle title={corpus.title} subtitle={corpus.description} />
+      <View style={styles.summary}>
+        {chunkCounts.total > 0 && <EmbeddingProgressCard chunkCounts={chunkCounts} />}
+        <ActionTiles overview={overview} importActions={importActions} />
+        <UnextractedSourcesNotice sources={sources} queue={importActions.queue} />
+      </View>
+    </>
+  );
+  return (
+    <Screen
+      title={corpus.title}
+      hasLargeTitle
+      headerRight={<IconButton label="Corpus menu" icon={Ellipsis} onPress={() => setIsMenuVisible(true)} />}
+      footer={<NextStepButton overview={overview} importActions={importActions} />}
+    >
+      {sources.length === 0 ? (
+        <ScrollBody>
+          {header}
+          <EmptyState
+            illustration={<CoverIllustration title="Your first source" />}
+            title="Import a PDF or EPUB to begin"
+            message="Choose one file or a whole archive. The app keeps its own copy on this phone."
+          />
+        </ScrollBody>
+      ) : (
+        <SourceList
+          sources={sources}
+          header={header}
+          onRetry={importActions.retrySource}
+          footer={
+            <>
+              <SourceSharesSection corpusId={corpusId} />
+              <LastBackupRow corpus={corpus} />
+            </>
+          }
+        />
+      )}
+      <CorpusMenu corpus={corpus} isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
+      <ImportSheet actions={importActions} overview={overview} />
+    </Screen>
+  );
+}
+
+function UnextractedSourcesNotice({
+  sources,
+  queue,
+}: {
+  sources: readonly SourceOverview[];
+  queue: ImportQueue;
+}): ReactElement | null {
+  const unextractedSources = sources.filter((source) => source.status === 'extracted');
+  if (unextractedSources.length === 0) return null;
+  return (
+    <Notice
+      icon={Scissors}
+      title={`${formatCount(unextractedSources.length, 'source is', 'sources are')} not extracted yet`}
+      message="Only extracted text can be embedded and exported."
+      action={
+        unextractedSources.length === 1
+          ? { label: 'Choose sections', onPress: () => openSource(unextractedSources[0]) }
+          : { label: 'Extract all', onPress: () => queue.showImportedSources(unextractedSources) }
+      }
+    />
+  );
+}
+
+function LastBackupRow({ corpus: { id, lastBackupAt } }: { corpus: Corpus }): ReactElement {
+  return (
+    <RowGroup style={styles.backup}>
+      <Row
+        title={lastBackupAt === null ? 'Not backed up yet' : `Last backup ${formatRecentDate(lastBackupAt)}`}
+        subtitle="This corpus is not in your phone’s cloud backup."
+        leading={<Icon icon={Archive} />}
+        hasChevron
+        onPress={() => router.navigate(`/corpus/${id}/backup`)}
+      />
+    </RowGroup>
+  );
+}
+
+const styles = StyleSheet.create({ summary: { gap: SPACING.md }, backup: { marginTop: SPACING.xl } });

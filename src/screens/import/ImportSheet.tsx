@@ -1,0 +1,83 @@
+import { useIsFocused } from 'expo-router';
+import { useMemo, useSyncExternalStore, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { useConfirm } from '../../ui/overlay/ConfirmProvider';
+import { Sheet } from '../../ui/overlay/Sheet';
+import { ProgressBar } from '../../ui/ProgressBar';
+import { SPACING } from '../../ui/theme/metrics';
+import type { CorpusOverview } from '../../use-cases/corpora/get-corpus-overview';
+import { canOpenSource, openSource } from '../corpus-detail/open-source';
+import { getItemSource, summarizeImport } from './import-summary';
+import { ImportItemRow } from './ImportItemRow';
+import { ImportSheetFooter } from './ImportSheetFooter';
+import { SheetList } from './SheetList';
+import type { ImportActions } from './use-import-actions';
+
+// With more files, the row that is in progress can be out of view.
+const MAX_ITEM_COUNT_WITHOUT_TOTAL_PROGRESS = 5;
+
+interface ImportSheetProps {
+  actions: ImportActions;
+  overview: CorpusOverview;
+}
+
+/** Shows the import queue. It hides while a source is open, and the queue keeps running meanwhile. */
+export function ImportSheet({ actions, overview }: ImportSheetProps): ReactElement | null {
+  const { queue } = actions;
+  const confirm = useConfirm();
+  const isFocused = useIsFocused();
+  const snapshot = useSyncExternalStore(queue.subscribe, queue.getSnapshot);
+  const sourcesById = useMemo(
+    () => new Map(overview.sources.map((source) => [source.id, source])),
+    [overview],
+  );
+  const { items, activity } = snapshot;
+  if (items.length === 0 || !isFocused) return null;
+  const { title, subtitle, fraction, nextStep } = summarizeImport(snapshot, sourcesById);
+
+  async function dismissSheet(): Promise<void> {
+    const canClose =
+      activity === null ||
+      (await confirm({
+        title: `Stop ${activity}?`,
+        message: 'Files that are already finished will be kept.',
+        confirmLabel: 'Stop',
+        cancelLabel: 'Keep going',
+        isDestructive: true,
+      }));
+    if (canClose) queue.clear();
+  }
+
+  function openExistingSource(sourceId: string): void {
+    const source = sourcesById.get(sourceId);
+    if (items.length === 1) queue.clear();
+    if (source && canOpenSource(source)) openSource(source);
+    // A source whose read failed has no screen. Its row, with Retry, is behind the sheet.
+    else void dismissSheet();
+  }
+
+  return (
+    <Sheet isVisible title={title} subtitle={subtitle} onClose={dismissSheet}>
+      <View style={styles.body}>
+        {activity !== null && items.length > MAX_ITEM_COUNT_WITHOUT_TOTAL_PROGRESS && (
+          <ProgressBar label="All files" fraction={fraction} />
+        )}
+        <SheetList
+          items={items}
+          getKey={(item) => item.id}
+          renderRow={(item) => (
+            <ImportItemRow
+              item={item}
+              source={getItemSource(item, sourcesById)}
+              onOpenExisting={openExistingSource}
+              onAddAnyway={() => actions.addDuplicate(item.id)}
+            />
+          )}
+        />
+        <ImportSheetFooter nextStep={nextStep} actions={actions} overview={overview} />
+      </View>
+    </Sheet>
+  );
+}
+
+const styles = StyleSheet.create({ body: { flexShrink: 1, gap: SPACING.md } });

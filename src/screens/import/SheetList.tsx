@@ -1,0 +1,52 @@
+import { FlashList } from '@shopify/flash-list';
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Divider } from '../../ui/Card';
+import { RADIUS } from '../../ui/theme/metrics';
+import { createStyles } from '../../ui/theme/theme';
+
+// Used only until the content has been measured.
+const ESTIMATED_ROW_HEIGHT = 66;
+const BORDER_WIDTH = 1;
+
+interface SheetListProps<Item> {
+  items: readonly Item[];
+  getKey: (item: Item) => string;
+  renderRow: (item: Item) => ReactElement;
+}
+
+/** A virtualized group of rows that is as tall as its content, up to the free height of its sheet. */
+export function SheetList<Item>({ items, getKey, renderRow }: SheetListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const [contentHeight, setContentHeight] = useState(0);
+  const height = (contentHeight || items.length * ESTIMATED_ROW_HEIGHT) + 2 * BORDER_WIDTH;
+  return (
+    <View style={[styles.frame, { height }]}>
+      <FlashList
+        data={items}
+        keyExtractor={getKey}
+        maintainVisibleContentPosition={{ disabled: true }}
+        bounces={false}
+        onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
+        renderItem={({ item, index }) => (
+          <>
+            {index > 0 && <Divider />}
+            {renderRow(item)}
+          </>
+        )}
+      />
+    </View>
+  );
+}
+
+const useStyles = createStyles((colors) => ({
+  frame: {
+    flexShrink: 1,
+    minHeight: ESTIMATED_ROW_HEIGHT - 2 * BORDER_WIDTH,
+    borderWidth: BORDER_WIDTH,
+    borderColor: colors.border,
+    borderRadius: RADIUS.card,
+    backgroundColor: colors.surface,
+    overflow: 'hidden',
+  },
+}));

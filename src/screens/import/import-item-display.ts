@@ -1,0 +1,73 @@
+import Ban from 'lucide-react-native/icons/ban';
+import Check from 'lucide-react-native/icons/check';
+import Clock from 'lucide-react-native/icons/clock';
+import Copy from 'lucide-react-native/icons/copy';
+import FileText from 'lucide-react-native/icons/file-text';
+import FileX from 'lucide-react-native/icons/file-x';
+import Scissors from 'lucide-react-native/icons/scissors';
+import { formatByteCount, formatCount, formatNumber } from '../../ui/format';
+import type { IconComponent } from '../../ui/Icon';
+import type { Tone } from '../../ui/theme/colors';
+import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
+import type { ImportItemState } from '../../use-cases/import/import-item';
+import type { ImportProgress } from '../../use-cases/import/import-progress';
+import { hasSavedExtraction } from '../../use-cases/sources/source-status';
+
+interface ImportItemDisplay {
+  icon: IconComponent;
+  tone: Tone;
+  text: string;
+}
+
+// The part of a file's progress bar that copying fills. Reading takes much longer.
+const COPYING_FRACTION = 0.1;
+
+export function getImportFraction({ stage, completedCount, totalCount }: ImportProgress): number {
+  const stageFraction = completedCount / Math.max(1, totalCount);
+  return stage === 'copying'
+    ? stageFraction * COPYING_FRACTION
+    : COPYING_FRACTION + stageFraction * (1 - COPYING_FRACTION);
+}
+
+function describeProgress({ stage, completedCount, totalCount }: ImportProgress): string {
+  if (stage !== 'copying') {
+    const unit = stage === 'reading-pdf' ? 'page' : 'part';
+    return `Reading ${unit} ${formatNumber(completedCount)} of ${formatNumber(totalCount)}`;
+  }
+  if (completedCount === totalCount) return 'Opening';
+  return `Copying ${formatByteCount(completedCount)} of ${formatByteCount(totalCount)}`;
+}
+
+function describeImportedSource(sectionCount: number | null, source: SourceOverview | undefined): string {
+  if (source && hasSavedExtraction(source))
+    return `${formatCount(source.chunkCounts.total, 'chunk')} created`;
+  if (sectionCount !== null) return `${formatCount(sectionCount, 'section')} found`;
+  return source?.pageCount ? `${formatCount(source.pageCount, 'page')} read` : 'Ready to extract';
+}
+
+export function getImportItemDisplay(
+  state: ImportItemState,
+  source: SourceOverview | undefined,
+): ImportItemDisplay {
+  switch (state.status) {
+    case 'waiting':
+      return { icon: Clock, tone: 'neutral', text: 'Waiting' };
+    case 'importing':
+      return { icon: FileText, tone: 'accent', text: describeProgress(state.progress) };
+    case 'imported':
+      return { icon: Check, tone: 'accent', text: describeImportedSource(state.sectionCount, source) };
+    case 'extracting':
+      return { icon: Scissors, tone: 'accent', text: 'Splitting into chunks' };
+    case 'duplicate':
+      return {
+        icon: Copy,
+        tone: 'warning',
+        text: `Already in this corpus as “${state.existingSource.title}”`,
+      };
+    case 'failed':
+    case 'extraction-failed':
+      return { icon: FileX, tone: 'danger', text: state.message };
+    case 'cancelled':
+      return { icon: Ban, tone: 'neutral', text: 'Cancelled' };
+  }
+}
