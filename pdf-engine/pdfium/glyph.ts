@@ -1,20 +1,28 @@
 import type { QuarterTurns } from '../../src/domain/pdf/pdf-content';
 
+/** A font as used on one page. */
+export interface PageFont {
+  /** `LINE_STYLE` flags. */
+  style: number;
+  /** Whether the font maps any of its glyphs on the page to Unicode. */
+  hasUnicodeMap: boolean;
+}
+
 /** The properties shared by the glyphs of one PDF text object. */
 export interface TextRun {
   direction: QuarterTurns;
   baseline: number;
   fontSize: number;
-  /** `LINE_STYLE` flags. */
-  style: number;
+  font: PageFont;
 }
 
-/** A visible glyph. Lengths are in points, in the upright frame of its run's direction. */
+/** A glyph other than white space. Lengths are in points, in the upright frame of its run's direction. */
 export interface Glyph {
   text: string;
   left: number;
   right: number;
-  /** Whether PDFium reports white space between the previous glyph and this one. */
-  followsSpace: boolean;
+  /** Increases at each space or line break that PDFium reports. */
+  wordIndex: number;
+  isRightToLeft: boolean;
   run: TextRun;
 }

@@ -1,32 +1,127 @@
-import type { PdfLine } from '../../src/domain/pdf/pdf-content';
-import type { Glyph } from './glyph';
+import { LINE_STYLE, type PdfLine } from '../../src/domain/pdf/pdf-content';
+import type { Glyph, TextRun } from './glyph';
+import { getLineText } from './line-text';
+import { getBidirectionalText, sortVisually } from './right-to-left';
 
+// Lengths are in ems. Superscripts and subscripts shift by less than this; the next line by at least 1.
+const MAX_BASELINE_SHIFT = 0.6;
+// A greater ratio is a drop cap, not a superscript.
+const MAX_FONT_SIZE_RATIO = 2.1;
+// A wider gap may be a gutter or a cell boundary. Layout analysis rejoins the parts if it is not.
+const MAX_GAP = 1;
+// Accents and stacked scripts step back by less than this.
+const MAX_BACKWARD_STEP = 2;
+const MIN_STYLE_SHARE = 0.9;
+
+/** Groups consecutive glyphs that share a baseline into lines, split at wide gaps. */
 export function groupLines(glyphs: Glyph[]): PdfLine[] {
   const lines: PdfLine[] = [];
-  let startIndex = 0;
-  for (let index = 1; index <= glyphs.length; index++) {
-    if (index < glyphs.length && isOnSameLine(glyphs[index - 1], glyphs[index])) continue;
-    const lineGlyphs = glyphs.slice(startIndex, index);
-    const { left, run } = lineGlyphs[0];
-    const text = lineGlyphs.map((glyph) => (glyph.followsSpace ? ` ${glyph.text}` : glyph.text)).join('');
-    lines.push([
-      text.trim(),
-      left,
-      glyphs[index - 1].right,
-      run.baseline,
-      run.fontSize,
-      0,
-      run.style,
-      run.direction,
-    ]);
-    startIndex = index;
+  for (const row of splitAtBaselineChanges(glyphs)) {
+    const orderedRow = row.some((glyph) => glyph.isRightToLeft) ? sortVisually(row) : row;
+    for (const lineGlyphs of splitAtGaps(orderedRow)) lines.push(createLine(lineGlyphs));
   }
   return lines;
 }
 
-function isOnSameLine(previous: Glyph, next: Glyph): boolean {
+function splitAtBaselineChanges(glyphs: Glyph[]): Glyph[][] {
+  const rows: Glyph[][] = [];
+  let startIndex = 0;
+  let referenceRun = glyphs[0]?.run;
+  for (let index = 1; index < glyphs.length; index++) {
+    const { run } = glyphs[index];
+    if (run === glyphs[index - 1].run) continue;
+    if (!sharesBaseline(referenceRun, run)) {
+      rows.push(glyphs.slice(startIndex, index));
+      startIndex = index;
+      referenceRun = run;
+    } else if (run.fontSize >= 0.9 * referenceRun.fontSize) {
+      // Following the latest full-size run keeps a skewed line of a scan together.
+      referenceRun = run;
+    }
+  }
+  if (glyphs.length > 0) rows.push(glyphs.slice(startIndex));
+  return rows;
+}
+
+function sharesBaseline(first: TextRun, second: TextRun): boolean {
+  const largerSize = Math.max(first.fontSize, second.fontSize);
   return (
-    Math.abs(previous.run.baseline - next.run.baseline) <
-    0.6 * Math.max(previous.run.fontSize, next.run.fontSize)
+    first.direction === second.direction &&
+    Math.abs(first.baseline - second.baseline) <= MAX_BASELINE_SHIFT * largerSize &&
+    largerSize <= MAX_FONT_SIZE_RATIO * Math.min(first.fontSize, second.fontSize)
   );
+}
+
+function splitAtGaps(row: Glyph[]): Glyph[][] {
+  const parts: Glyph[][] = [];
+  let startIndex = 0;
+  for (let index = 1; index < row.length; index++) {
+    const previous = row[index - 1];
+    const glyph = row[index];
+    const em = Math.max(previous.run.fontSize, glyph.run.fontSize);
+    if (glyph.left - previous.right > MAX_GAP * em || previous.left - glyph.right > MAX_BACKWARD_STEP * em) {
+      parts.push(row.slice(startIndex, index));
+      startIndex = index;
+    }
+  }
+  parts.push(startIndex === 0 ? row : row.slice(startIndex));
+  return parts;
+}
+
+function createLine(glyphs: Glyph[]): PdfLine {
+  let left = Infinity;
+  let right = -Infinity;
+  let hasRightToLeftGlyph = false;
+  for (const glyph of glyphs) {
+    if (glyph.left < left) left = glyph.left;
+    if (glyph.right > right) right = glyph.right;
+    if (glyph.isRightToLeft) hasRightToLeftGlyph = true;
+  }
+  const mainRun = findMainRun(glyphs);
+  const { text, firstWordWidth } = hasRightToLeftGlyph
+    ? getBidirectionalText(glyphs)
+    : getLineText(glyphs, mainRun);
+  return [
+    text,
+    roundLength(left),
+    roundLength(right),
+    roundLength(mainRun.baseline),
+    roundLength(mainRun.fontSize),
+    roundLength(firstWordWidth),
+    getSharedStyle(glyphs),
+    mainRun.direction,
+  ];
+}
+
+/** Returns a run of the largest size that sets a quarter of the glyphs, which ignores inline code and scripts. */
+function findMainRun(glyphs: Glyph[]): TextRun {
+  const firstRun = glyphs[0].run;
+  if (glyphs.every((glyph) => glyph.run.fontSize === firstRun.fontSize))
+    return glyphs[glyphs.length >> 1].run;
+  const sizes = new Float64Array(glyphs.length);
+  glyphs.forEach((glyph, index) => (sizes[index] = glyph.run.fontSize));
+  const mainSize = sizes.sort()[Math.floor(glyphs.length * 0.75)];
+  return glyphs.find((glyph) => glyph.run.fontSize === mainSize)?.run ?? firstRun;
+}
+
+function getSharedStyle(glyphs: Glyph[]): number {
+  let boldCount = 0;
+  let italicCount = 0;
+  let monospaceCount = 0;
+  for (const { run } of glyphs) {
+    if (run.font.style & LINE_STYLE.bold) boldCount++;
+    if (run.font.style & LINE_STYLE.italic) italicCount++;
+    if (run.font.style & LINE_STYLE.monospace) monospaceCount++;
+  }
+  const minCount = MIN_STYLE_SHARE * glyphs.length;
+  return (
+    (boldCount >= minCount ? LINE_STYLE.bold : 0) |
+    (italicCount >= minCount ? LINE_STYLE.italic : 0) |
+    (monospaceCount >= minCount ? LINE_STYLE.monospace : 0)
+  );
+}
+
+/** A tenth of a point is finer than any layout decision and keeps stored pages small. */
+function roundLength(length: number): number {
+  return Number.isFinite(length) ? Math.round(length * 10) / 10 : 0;
 }

@@ -1,0 +1,77 @@
+import type { Checkpoint } from '../checkpoint';
+import type { Column, LayoutPage, PageLines, Row } from './layout';
+import { splitIntoColumns } from './reading-order';
+import { createRows } from './rows';
+import { addToGroup, getMedian } from './statistics';
+
+// Lengths are in ems. Rows within this distance of each other reach the same margin, even in ragged text.
+const RIGHT_EDGE_TOLERANCE = 1.2;
+const LEFT_EDGE_TOLERANCE = 0.4;
+// One or two rows may overflow the margin, as a long URL does.
+const MIN_EDGE_ROW_COUNT = 3;
+const MIN_PROSE_ROW_WIDTH = 8;
+
+/** Returns the columns of all pages in reading order, each with its rows and margins. */
+export async function findColumns(pages: readonly PageLines[], checkpoint: Checkpoint): Promise<Column[]> {
+  const columns: Column[] = [];
+  const columnsWithoutMargin: Column[] = [];
+  const rightMarginsByLayout = new Map<string, number[]>();
+  for (const { page, lines } of pages) {
+    await checkpoint();
+    const groups = splitIntoColumns(lines);
+    for (const group of groups) {
+      const rows = createRows(group);
+      const rightMargin = findRightMargin(rows);
+      const column = { page, rows, left: findLeftMargin(rows), right: rightMargin ?? getMaxRight(rows) };
+      columns.push(column);
+      if (groups.length > 1) continue;
+      if (rightMargin === undefined) columnsWithoutMargin.push(column);
+      else addToGroup(rightMarginsByLayout, getLayoutKey(page), rightMargin);
+    }
+  }
+
+  // A page of verse, code or short list items does not show where its right margin is; similar pages do.
+  const usualMargins = new Map(
+    [...rightMarginsByLayout].map(([key, margins]) => [key, getMedian(margins) ?? 0]),
+  );
+  for (const column of columnsWithoutMargin) {
+    column.right =
+      usualMargins.get(getLayoutKey(column.page)) ?? Math.max(column.right, getMirroredMargin(column));
+  }
+  return columns;
+}
+
+/** Facing pages have different margins. */
+function getLayoutKey(page: LayoutPage): string {
+  return `${page.number % 2} ${Math.round(page.width)}`;
+}
+
+/** Assumes a right margin at most twice as wide as the left one. */
+function getMirroredMargin({ page, left }: Column): number {
+  return page.width - 2 * left;
+}
+
+function getMaxRight(rows: Row[]): number {
+  return rows.reduce((max, row) => Math.max(max, row.right), -Infinity);
+}
+
+function findRightMargin(rows: Row[]): number | undefined {
+  const proseRows = rows
+    .filter((row) => row.cellCount === 1 && row.right - row.left >= MIN_PROSE_ROW_WIDTH * row.fontSize)
+    .sort((a, b) => b.right - a.right);
+  const maxOverflowCount = Math.max(MIN_EDGE_ROW_COUNT, proseRows.length / 8);
+  const index = proseRows.findIndex(
+    (row, rowIndex) =>
+      row.right - (proseRows[rowIndex + MIN_EDGE_ROW_COUNT - 1]?.right ?? -Infinity) <=
+      RIGHT_EDGE_TOLERANCE * row.fontSize,
+  );
+  return index === -1 || index >= maxOverflowCount ? undefined : proseRows[index].right;
+}
+
+/** Returns the leftmost edge that two rows share. */
+function findLeftMargin(rows: Row[]): number {
+  const lefts = Float64Array.from(rows, (row) => row.left).sort();
+  return (
+    lefts.find((left, index) => lefts[index + 1] - left <= LEFT_EDGE_TOLERANCE * rows[0].fontSize) ?? lefts[0]
+  );
+}

@@ -1,0 +1,65 @@
+import { getNumberingDepth } from './headings';
+import type { BlockChain, SectionAnchor } from './layout';
+import { isBold } from './row-breaks';
+import { addToGroup } from './statistics';
+
+export interface HeadingParagraph {
+  chain: BlockChain;
+  text: string;
+}
+
+// Smaller headings stay in the text as subheadings.
+const MAX_LEVEL_COUNT = 3;
+// A style that only the first pages use is that of the title, the authors or their addresses.
+const TITLE_PAGE_COUNT = 1;
+const MIN_HEADING_COUNT = 2;
+
+/** Turns headings into section starts, with a level for each style, from the most prominent. */
+export function createDetectedAnchors(
+  headings: readonly HeadingParagraph[],
+  pageCount: number,
+): SectionAnchor[] {
+  const headingsByProminence = new Map<number, HeadingParagraph[]>();
+  for (const heading of headings) addToGroup(headingsByProminence, getProminence(heading), heading);
+  const isSectionStyle = (group: HeadingParagraph[]): boolean =>
+    group.length >= MIN_HEADING_COUNT &&
+    (pageCount <= TITLE_PAGE_COUNT || getPage(group[group.length - 1]) > TITLE_PAGE_COUNT);
+  const levels = [...headingsByProminence]
+    .filter(([, group]) => isSectionStyle(group))
+    .map(([prominence]) => prominence)
+    .sort((a, b) => b - a)
+    .slice(0, MAX_LEVEL_COUNT);
+
+  return headings.flatMap((heading) => {
+    const prominence = getProminence(heading);
+    // A heading in a style of its own, such as "References", joins the next level down.
+    const depth = levels.findIndex((level) => level <= prominence);
+    if (depth === -1 || (levels[depth] !== prominence && getPage(heading) <= TITLE_PAGE_COUNT)) return [];
+    const [{ rows, rowIndex }] = heading.chain;
+    return [
+      {
+        heading: heading.text.replaceAll('\n', ' '),
+        depth,
+        page: getPage(heading),
+        rowIndex,
+        headingRows: rows,
+      },
+    ];
+  });
+}
+
+function getPage({ chain }: HeadingParagraph): number {
+  return chain[0].column.page.number;
+}
+
+/** Orders styles by size, then by numbering depth, capitals and weight. */
+function getProminence({ chain, text }: HeadingParagraph): number {
+  const [row] = chain[0].rows;
+  const subsectionDepth = Math.max(0, getNumberingDepth(text) - 1);
+  return (
+    100 * Math.round(2 * row.fontSize) -
+    10 * subsectionDepth +
+    (/\p{Ll}/u.test(text) ? 0 : 2) +
+    (isBold(row) ? 1 : 0)
+  );
+}

@@ -1,0 +1,38 @@
+import { isLargerSize } from './font-sizes';
+import type { BlockChain } from './layout';
+import { isBold } from './row-breaks';
+import { endsWithLeader, startsLowercase, startsWithBullet } from './text-patterns';
+import type { Typography } from './typography';
+
+const MAX_HEADING_ROW_COUNT = 3;
+const MAX_HEADING_LENGTH = 160;
+const SECTION_NUMBER = /^(?:\d{1,2}|[A-Z])(?:\.\d{1,2})+\.? \p{L}|^\d{1,2}\.? \p{Lu}/u;
+const CLAUSE_END = /[.,;。、，]$/;
+
+/** Whether a paragraph is set as a heading: short, and larger, bolder or in capitals. */
+export function isHeading(chain: BlockChain, typography: Typography): boolean {
+  const [{ kind, rows }] = chain;
+  if (chain.length > 1 || rows.length > MAX_HEADING_ROW_COUNT || (kind !== 'text' && kind !== 'table'))
+    return false;
+  const text = rows.map((row) => row.text).join(' ');
+  if (
+    text.length > MAX_HEADING_LENGTH ||
+    !/\p{L}{2}/u.test(text) ||
+    startsWithBullet(text) ||
+    endsWithLeader(text)
+  )
+    return false;
+  const isNumbered = SECTION_NUMBER.test(text);
+  if (kind === 'table' && (!isNumbered || rows[0].cellCount > 2 || /\d$/.test(text))) return false;
+  if (isLargerSize(rows[0].fontSize, 1.05 * typography.bodyFontSize))
+    return rows.length === 1 || !CLAUSE_END.test(text);
+  if (isLargerSize(0.88 * typography.bodyFontSize, rows[0].fontSize) || startsLowercase(text)) return false;
+  if (rows.every(isBold)) return isNumbered || rows.length === 1 || !CLAUSE_END.test(text);
+  const isUppercase = /\p{Lu}{4}/u.test(text) && !/\p{Ll}/u.test(text) && /^[\p{L}\d]/u.test(text);
+  return rows.length === 1 && !CLAUSE_END.test(text) && isUppercase;
+}
+
+/** Returns how many numbers a heading starts with: 2 for "3.1 Methods", 0 for "Methods". */
+export function getNumberingDepth(text: string): number {
+  return SECTION_NUMBER.test(text) ? text.split(' ', 1)[0].split('.').filter(Boolean).length : 0;
+}

@@ -1,0 +1,42 @@
+const SENTENCE_END =
+  /[.!?:…。！？：؟।۔][\s"'’”»«“›)\]）」』*†‡⁰¹²³⁴-⁹,]*$|[.!?]\s?\[[\d,–-]+\]$|[—–]["'’”»]$/;
+const LOWERCASE_START = /^[("'‘“[]?\p{Ll}/u;
+const BULLET = /^(?:[•◦▪▫■□●○◆◇‣⁃∙▶►➢➤✓✔・\uf000-\uf0ff]|[*·] )/;
+const ENUMERATOR = /^(?:[-–—] |\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})[.)] |\[\w{1,12}\] |[⁰¹²³⁴-⁹]+ ?\p{Lu}|[①-⑳])/u;
+const CAPTION_LABEL =
+  /^(?:(?:fig(?:ur[ae]?)?|tab(?:le(?:au)?|ell[ae]|ela|la)?|abb(?:ildung)?|chart|graph|gráfico|quadro|cuadro|scheme|listing|plate|exhibit|рис(?:унок)?|таблица|rysunek|شكل|جدول)\.? ?[A-Z]?\d+(?:[.-]\d+)*(?:$|\s?[.:|–—-]| (?=[^a-zà-ÿа-я]))|[図图表] ?\d+(?:[.-]\d+)*[\s.:：])/;
+const LEADER_END = /(?:\. ?){4,}\s*[\divxlc]+$/;
+// The patterns that end in "$" need only a line's last characters, and a regular expression tries every start.
+const TAIL_LENGTH = 16;
+
+/** A colon counts, because it ends a paragraph that introduces a list or a quotation. */
+export function endsSentence(text: string): boolean {
+  return SENTENCE_END.test(text.slice(-TAIL_LENGTH));
+}
+
+export function endsWithHyphenatedWord(text: string): boolean {
+  return /[\p{L}\p{M}][-‐¬]$/u.test(text.slice(-2));
+}
+
+/** Whether the line ends with a dot leader and a page number, as in a table of contents. */
+export function endsWithLeader(text: string): boolean {
+  return LEADER_END.test(text.slice(-TAIL_LENGTH));
+}
+
+export function startsLowercase(text: string): boolean {
+  return LOWERCASE_START.test(text);
+}
+
+export function startsWithBullet(text: string): boolean {
+  return BULLET.test(text);
+}
+
+/** Unlike a bullet, a number or a dash can also start a wrapped line by chance. */
+export function startsWithEnumerator(text: string): boolean {
+  return ENUMERATOR.test(text);
+}
+
+/** "Figure 2. Map" is a caption, and "Figure 2 shows" is not. */
+export function startsWithCaptionLabel(text: string): boolean {
+  return CAPTION_LABEL.test(text.slice(0, TAIL_LENGTH * 2).replace(/^\p{L}+/u, (word) => word.toLowerCase()));
+}

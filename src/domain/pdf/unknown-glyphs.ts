@@ -1,0 +1,30 @@
+import { UNKNOWN_GLYPH } from './page-lines';
+import { getFirstWord, getLastWord, type Vocabulary } from './vocabulary';
+
+// In order of frequency, which decides when the document spells the word nowhere else.
+const LIGATURES = ['fi', 'ff', 'fl', 'ffi', 'ffl', 'ft', 'ti', 'tt', 'Th'];
+const UNKNOWN_GLYPH_RUN = new RegExp(`${UNKNOWN_GLYPH}+`, 'g');
+// English contexts, as "left|right", in which "fi" is not the likeliest ligature.
+const LIGATURE_CONTEXTS: [RegExp, string][] = [
+  [/^(?:e|o|su|di|insu|ine|coe|tra|a)\|(?:c|n(?:it|e))/, 'ffi'],
+  [/(?:^(?:e|a|o|su|di|co|bu|ine|una|indi))\|(?:e|or|air)|[aeiou]\|$/, 'ff'],
+  [/\|(?:[aouy]|e[cex])/, 'fl'],
+];
+
+/** Replaces each glyph without a Unicode value by the ligature that completes its word, or else removes it. */
+export function repairUnknownGlyphs(text: string, { wordCounts }: Vocabulary): string {
+  if (!text.includes(UNKNOWN_GLYPH)) return text;
+  const repairedText = text.replace(UNKNOWN_GLYPH_RUN, (run, offset: number) => {
+    const left = getLastWord(text.slice(0, offset));
+    const right = getFirstWord(text.slice(offset + run.length));
+    // A symbol in a formula touches one variable at most.
+    if (run.length > 1 || left.length + right.length < 2) return '';
+    const knownLigature = LIGATURES.find((ligature) => wordCounts.has(left + ligature.toLowerCase() + right));
+    return (
+      knownLigature ??
+      LIGATURE_CONTEXTS.find(([context]) => context.test(`${left}|${right}`))?.[1] ??
+      LIGATURES[0]
+    );
+  });
+  return repairedText.replace(/ {2,}/g, ' ').trim();
+}
