@@ -28,8 +28,6 @@ export const STARTUP_SCENARIOS: Scenario[] = [
   {
     name: 'deleted-record',
     async run(app, capture) {
-      await app.waitForText('No corpora yet');
-      await capture('corpus-list-empty', { isMainScreen: true });
       await app.page.goto('/corpus/deleted');
       await app.waitForText('This is no longer here');
       await capture('deleted-record');

@@ -6,6 +6,7 @@ import { ToastProvider } from '../../ui/overlay/ToastProvider';
 import { DARK_COLORS } from '../../ui/theme/colors';
 import { useColors } from '../../ui/theme/theme';
 import { FONT_FAMILIES } from '../../ui/theme/typography';
+import { IncomingFilesProvider } from '../open-in/IncomingFilesProvider';
 import { useAppContext } from '../shared/AppContextProvider';
 
 export function RootLayout(): ReactElement {
@@ -26,22 +27,24 @@ export function RootLayout(): ReactElement {
         <OverlayProvider>
           <ConfirmProvider>
             <SheetHost>
-              <Stack
-                screenOptions={{
-                  title: '',
-                  headerShadowVisible: false,
-                  headerTintColor: colors.accent,
-                  headerTitleAlign: 'center',
-                  headerTitleStyle: {
-                    fontFamily: FONT_FAMILIES.sansSemibold,
-                    fontSize: 17,
-                    color: colors.text,
-                  },
-                  headerBackButtonDisplayMode: 'minimal',
-                  // The history menu of iOS's back button would bypass the unsaved changes guard.
-                  headerBackButtonMenuEnabled: false,
-                }}
-              />
+              <IncomingFilesProvider>
+                <Stack
+                  screenOptions={{
+                    title: '',
+                    headerShadowVisible: false,
+                    headerTintColor: colors.accent,
+                    headerTitleAlign: 'center',
+                    headerTitleStyle: {
+                      fontFamily: FONT_FAMILIES.sansSemibold,
+                      fontSize: 17,
+                      color: colors.text,
+                    },
+                    headerBackButtonDisplayMode: 'minimal',
+                    // The history menu of iOS's back button would bypass the unsaved changes guard.
+                    headerBackButtonMenuEnabled: false,
+                  }}
+                />
+              </IncomingFilesProvider>
             </SheetHost>
           </ConfirmProvider>
         </OverlayProvider>

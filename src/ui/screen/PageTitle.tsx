@@ -1,14 +1,20 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 import { Text } from '../Text';
 import { SPACING } from '../theme/metrics';
 
 // A longer title would take more than two lines at the large size on a narrow phone.
 const MAX_LARGE_TITLE_LENGTH = 32;
 
-export function PageTitle({ title, subtitle }: { title: string; subtitle?: string | null }): ReactElement {
+interface PageTitleProps {
+  title: string;
+  subtitle?: string | null;
+  style?: StyleProp<ViewStyle>;
+}
+
+export function PageTitle({ title, subtitle, style }: PageTitleProps): ReactElement {
   return (
-    <View style={styles.container}>
+    <View style={[styles.container, style]}>
       <Text
         role="heading"
         preset="largeTitle"

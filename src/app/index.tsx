@@ -1,0 +1,1 @@
+export { CorpusListScreen as default } from '../screens/corpus-list/CorpusListScreen';
