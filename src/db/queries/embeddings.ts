@@ -4,13 +4,13 @@ import { chunks, type Chunk } from '../schema/chunks';
 
 export type UnembeddedChunk = Pick<
   Chunk,
-  'rowId' | 'sourceId' | 'sectionId' | 'locator' | 'status' | 'contentHash' | 'text'
+  'rowId' | 'sourceId' | 'sectionId' | 'status' | 'contentHash' | 'text'
 >;
 
 export function listUnembeddedChunks(database: Database, corpusId: string, limit: number): UnembeddedChunk[] {
-  const { rowId, sourceId, sectionId, locator, status, contentHash, text } = chunks;
+  const { rowId, sourceId, sectionId, status, contentHash, text } = chunks;
   return database
-    .select({ rowId, sourceId, sectionId, locator, status, contentHash, text })
+    .select({ rowId, sourceId, sectionId, status, contentHash, text })
     .from(chunks)
     .where(and(eq(chunks.corpusId, corpusId), inArray(status, ['pending', 'stale'])))
     .limit(limit)

@@ -22,6 +22,10 @@ function findCutOffset(text: string, offset: number): number {
   return /[\udc00-\udfff]/.test(text[offset]) ? offset - 1 : offset;
 }
 
+function sliceWithEllipses(text: string, start: number, end: number): string {
+  return (start > 0 ? ELLIPSIS : '') + text.slice(start, end).trim() + (end < text.length ? ELLIPSIS : '');
+}
+
 /** Returns the start of the window that holds the most highlights, preferring the start of `text`. */
 function findWindowStart(text: string, terms: ReadonlySet<string>): number {
   if (text.length <= MAX_SNIPPET_LENGTH) return 0;
@@ -46,7 +50,17 @@ export function createSnippet(
   }
   const start = findWindowStart(text, terms);
   const end = findCutOffset(text, start + MAX_SNIPPET_LENGTH);
-  const prefix = start > 0 ? ELLIPSIS : '';
-  const suffix = end < text.length ? ELLIPSIS : '';
-  return highlightTerms(prefix + text.slice(start, end).trim() + suffix, terms);
+  return highlightTerms(sliceWithEllipses(text, start, end), terms);
+}
+
+/** Returns about the first `length` characters of `text`, on one line. */
+export function getLeadingExcerpt(text: string, length: number): string {
+  const line = cleanLine(text);
+  return sliceWithEllipses(line, 0, findCutOffset(line, length));
+}
+
+/** Returns about the last `length` characters of `text`, on one line. */
+export function getTrailingExcerpt(text: string, length: number): string {
+  const line = cleanLine(text);
+  return sliceWithEllipses(line, findCutOffset(line, line.length - length), line.length);
 }

@@ -9,17 +9,19 @@ import { waitForForeground } from './wait-for-foreground';
 export interface EmbeddingProgress extends Progress {
   counts: Omit<ChunkCounts, 'total'>;
   /** Null until the first chunks are stored. */
-  latestChunk: Pick<UnembeddedChunk, 'sectionId' | 'locator'> | null;
+  latestSectionId: string | null;
+  /** The time spent on the completed chunks, without pauses and without loading the model. */
+  elapsedMs: number;
   isPaused: boolean;
 }
 
 /** Derives the counts from `processedChunks`, because counting in the database would make the job quadratic. */
 function advanceProgress(
-  { completedCount, totalCount, counts }: EmbeddingProgress,
+  { completedCount, totalCount, counts, elapsedMs }: EmbeddingProgress,
   processedChunks: readonly UnembeddedChunk[],
+  durationMs: number,
 ): EmbeddingProgress {
   const staleCount = processedChunks.filter((chunk) => chunk.status === 'stale').length;
-  const { sectionId, locator } = processedChunks[processedChunks.length - 1];
   return {
     completedCount: Math.min(totalCount, completedCount + processedChunks.length),
     totalCount,
@@ -28,7 +30,8 @@ function advanceProgress(
       stale: Math.max(0, counts.stale - staleCount),
       embedded: counts.embedded + processedChunks.length,
     },
-    latestChunk: { sectionId, locator },
+    latestSectionId: processedChunks[processedChunks.length - 1].sectionId,
+    elapsedMs: elapsedMs + durationMs,
     isPaused: false,
   };
 }
@@ -49,7 +52,8 @@ export async function embedCorpus(
     completedCount: 0,
     totalCount: counts.pending + counts.stale,
     counts,
-    latestChunk: null,
+    latestSectionId: null,
+    elapsedMs: 0,
     isPaused: false,
   };
   onProgress?.(progress);
@@ -64,7 +68,9 @@ export async function embedCorpus(
     await checkpoint();
     const group = listUnembeddedChunks(database, corpusId, CHUNK_GROUP_SIZE);
     if (group.length === 0) break;
-    progress = advanceProgress(progress, await embedChunkGroup(context, corpusId, group, checkpoint));
+    const startTime = Date.now();
+    const processedChunks = await embedChunkGroup(context, corpusId, group, checkpoint);
+    progress = advanceProgress(progress, processedChunks, Date.now() - startTime);
     onProgress?.(progress);
   }
   // Throws `not-found` if the job ran out of chunks because the corpus was deleted.
