@@ -1,3 +1,4 @@
+import { decodeBase64, encodeBase64 } from '../domain/bundle/base64';
 import type { CryptoProvider } from './crypto-provider';
 
 interface Hash {
@@ -26,12 +27,11 @@ const PUBLIC_KEY_PEM_PREFIX = '-----BEGIN PUBLIC KEY-----\nMCowBQYDK2VwAyEA';
 const PUBLIC_KEY_PEM_SUFFIX = '\n-----END PUBLIC KEY-----\n';
 
 function encodePublicKeyPem(publicKey: Uint8Array): string {
-  return PUBLIC_KEY_PEM_PREFIX + btoa(String.fromCharCode(...publicKey)) + PUBLIC_KEY_PEM_SUFFIX;
+  return PUBLIC_KEY_PEM_PREFIX + encodeBase64(publicKey) + PUBLIC_KEY_PEM_SUFFIX;
 }
 
 function decodePublicKeyPem(pem: string): Uint8Array {
-  const base64 = pem.slice(PUBLIC_KEY_PEM_PREFIX.length, -PUBLIC_KEY_PEM_SUFFIX.length);
-  return Uint8Array.from(atob(base64), (character) => character.charCodeAt(0));
+  return decodeBase64(pem.slice(PUBLIC_KEY_PEM_PREFIX.length, -PUBLIC_KEY_PEM_SUFFIX.length));
 }
 
 /** The phone passes react-native-quick-crypto; tests and scripts pass node:crypto. Private keys are PKCS #8 PEM. */
