@@ -1,3 +1,75 @@
+import type { AppDriver } from '../../browser/app-driver';
+import { addSources, createCorpus, embedCorpus, importDocument } from '../../browser/flows';
+import { HANDBOOK_EPUB } from '../curation-documents';
+import { HEDGEROW_EPUB } from '../demo-documents';
 import type { Scenario } from '../scenario';
 
-export const SOURCE_DETAIL_SCENARIOS: Scenario[] = [];
+async function openHandbook(app: AppDriver): Promise<void> {
+  await createCorpus(app, 'Field Notes');
+  await addSources(app, [HEDGEROW_EPUB, HANDBOOK_EPUB]);
+  await embedCorpus(app);
+  await app.press(/^The Estuary Handbook/);
+}
+
+export const SOURCE_DETAIL_SCENARIOS: Scenario[] = [
+  {
+    name: 'source-detail',
+    async run(app, capture) {
+      await openHandbook(app);
+      await app.press('Introduction');
+      await app.press('Split before paragraph 3');
+      await app.press('Exclude chunk 1');
+      await app.press('Save');
+      await app.goBack();
+      await app.press('Decrease weight of Copyright');
+      await app.press('Decrease weight of Copyright');
+      for (const heading of ['The Struggle for Ground', 'The Struggle for Ground', 'Rates of increase']) {
+        await app.press(`Increase weight of ${heading}`);
+      }
+      await app.page.getByRole('alert').waitFor({ state: 'hidden' });
+      await app.scrollBy(-2000);
+      await capture('source-detail', { isMainScreen: true });
+      await app.scrollBy(420);
+      await capture('source-detail-weights', { isMainScreen: true });
+      await app.press('Re-extract');
+      await capture('source-detail-re-extract');
+      await app.press('Cancel');
+      await app.press('Select');
+      await app.press('Introduction', 'checkbox');
+      await app.press('Rates of increase', 'checkbox');
+      await capture('source-detail-selection');
+      await app.press('Set weight');
+      await app.press('Increase weight');
+      await capture('source-detail-set-weight');
+      await app.press(/^Set weight to/);
+      await app.press('Source actions');
+      await capture('source-detail-menu');
+      await app.press('Delete source');
+      await capture('source-detail-delete');
+    },
+  },
+  {
+    name: 'source-detail-citation',
+    async run(app, capture) {
+      await openHandbook(app);
+      await app.enterText('Label', 'Valley Naturalists (2021), Hedgerows');
+      await capture('source-detail-label-clash');
+      await app.press('Reset the edited label');
+      await app.enterText('Title', '');
+      await app.enterText('Year', '20211');
+      await capture('source-detail-form-errors');
+    },
+  },
+  {
+    name: 'source-detail-not-extracted',
+    async run(app, capture) {
+      await createCorpus(app, 'Field Notes');
+      await importDocument(app, HANDBOOK_EPUB);
+      await app.waitForText(/sections · about/);
+      await capture('extraction-epub');
+      await app.page.goto(app.page.url().replace('/extraction', ''));
+      await app.waitForText('Not extracted yet');
+      await capture('source-detail-not-extracted');
+    },
+  },
+];

@@ -12,7 +12,7 @@ export function JobProgress({
   label: string;
   progress: Progress | undefined;
 }): ReactElement {
-  const fraction = progress ? progress.completedCount / progress.totalCount : 0;
+  const fraction = progress?.totalCount ? progress.completedCount / progress.totalCount : 0;
   return (
     <View style={styles.container}>
       <View style={styles.labels}>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 import Ellipsis from 'lucide-react-native/icons/ellipsis';
 import RefreshCw from 'lucide-react-native/icons/refresh-cw';
 import Scale from 'lucide-react-native/icons/scale';
-import Trash2 from 'lucide-react-native/icons/trash-2';
+import Trash from 'lucide-react-native/icons/trash';
 import { useState, type ReactElement, type ReactNode } from 'react';
 import { Button } from '../../ui/Button';
 import { formatCount } from '../../ui/format';
@@ -62,7 +62,7 @@ function SourceDetail({ overview }: { overview: SourceOverview }): ReactElement 
   ];
   const deleteAction: SheetAction = {
     label: 'Delete source',
-    icon: Trash2,
+    icon: Trash,
     isDestructive: true,
     onPress: confirmDelete,
   };
