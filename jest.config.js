@@ -5,7 +5,6 @@ const ESM_ONLY_PACKAGES = [
   '@shopify/flash-list',
   'arkregex',
   'arktype',
-  'canonicalize',
   'dom-serializer',
   'domelementtype',
   'domhandler',

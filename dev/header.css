@@ -10,3 +10,8 @@
 [data-testid='header-actions'] {
   margin-right: 9px;
 }
+
+/* A multiline input grows with its text on a phone. */
+textarea {
+  field-sizing: content;
+}

@@ -2,7 +2,6 @@
 // Bundles a TypeScript script, with the app code and .sql migrations that it imports, and runs it.
 import { createRequire } from 'node:module';
 import path from 'node:path';
-import { fileURLToPath } from 'node:url';
 import { compileFunction } from 'node:vm';
 import { buildSync } from 'esbuild';
 
@@ -16,8 +15,6 @@ const { outputFiles } = buildSync({
   platform: 'node',
   target: 'node20',
   packages: 'external',
-  // This package exports only an `import` condition, which require() cannot resolve, so it is bundled.
-  alias: { canonicalize: fileURLToPath(import.meta.resolve('canonicalize')) },
   loader: { '.sql': 'text' },
   supported: { 'dynamic-import': false },
 });

@@ -2,7 +2,7 @@ import type { Browser, Locator, Page } from 'playwright-core';
 
 export const PHONE_VIEWPORT = { width: 390, height: 844 };
 
-const ACTION_TIMEOUT_MS = 60_000;
+const ACTION_TIMEOUT_MS = 40_000;
 
 type Role = Parameters<Page['getByRole']>[0];
 
