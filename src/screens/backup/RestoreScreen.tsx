@@ -1,0 +1,110 @@
+import { router } from 'expo-router';
+import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
+import ArchiveX from 'lucide-react-native/icons/archive-x';
+import Library from 'lucide-react-native/icons/library';
+import { useState, type ReactElement } from 'react';
+import { hasErrorCode } from '../../domain/errors/app-error';
+import { getErrorMessage } from '../../domain/errors/error-messages';
+import type { ExternalFile } from '../../platform/external-files';
+import { Button } from '../../ui/Button';
+import { RowGroup } from '../../ui/Card';
+import { EmptyState } from '../../ui/EmptyState';
+import { formatRecentDate } from '../../ui/format';
+import { Row } from '../../ui/Row';
+import { Screen } from '../../ui/screen/Screen';
+import { ScrollBody } from '../../ui/screen/ScrollBody';
+import { CorpusExistsError, restoreBackup, type RestoredCorpus } from '../../use-cases/backup/restore-backup';
+import { JobFooter } from '../export/JobFooter';
+import { useAppContext } from '../shared/AppContextProvider';
+import { useAppMutation } from '../shared/use-app-mutation';
+import { useJob } from '../shared/use-job';
+import { getProgressFraction } from './progress-fraction';
+import { RestoreFinished } from './RestoreFinished';
+
+export function RestoreScreen(): ReactElement {
+  const { haptics } = useAppContext();
+  const [fileName, setFileName] = useState('');
+  const job = useJob<ExternalFile, RestoredCorpus>(
+    (context, file, options) => restoreBackup(context, file, options).finally(() => file.release()),
+    { onSuccess: () => haptics.playHaptic('success') },
+  );
+  const picking = useAppMutation(
+    ({ documentPicker }) => documentPicker.pickFiles({ filter: 'any', allowsMultiple: false }),
+    {
+      onSuccess: (files) => {
+        if (files.length === 0) return;
+        setFileName(files[0].name);
+        job.run(files[0]);
+      },
+    },
+  );
+  if (job.result) return <RestoreFinished restored={job.result} />;
+
+  const footer = job.isRunning ? (
+    <JobFooter
+      label="Checking and copying"
+      fraction={getProgressFraction(job.progress)}
+      onCancel={job.cancel}
+    />
+  ) : (
+    <Button label={job.error ? 'Choose another file' : 'Choose a backup'} onPress={picking.run} />
+  );
+  return (
+    <Screen title="Restore a backup" footer={footer}>
+      <ScrollBody>
+        {job.error ? (
+          <Failure error={job.error} fileName={fileName} />
+        ) : (
+          <EmptyState icon={ArchiveRestore} {...describeState(job, fileName)} />
+        )}
+      </ScrollBody>
+    </Screen>
+  );
+}
+
+function describeState(
+  { isRunning, isCancelled }: { isRunning: boolean; isCancelled: boolean },
+  fileName: string,
+): { title: string; message: string } {
+  if (isRunning) return { title: 'Restoring…', message: fileName };
+  if (isCancelled) return { title: 'Restore cancelled', message: 'Nothing was added to this phone.' };
+  return {
+    title: 'Bring a corpus back',
+    message:
+      'Choose a backup made on this phone or another. The corpus is added with its documents, weights and history. Your other corpora stay as they are.',
+  };
+}
+
+function Failure({ error, fileName }: { error: Error; fileName: string }): ReactElement {
+  if (error instanceof CorpusExistsError) {
+    const { id, title, updatedAt } = error.corpus;
+    return (
+      <>
+        <EmptyState icon={Library} tone="warning" title="Already here" message={getErrorMessage(error)} />
+        <RowGroup>
+          <Row
+            variant="material"
+            title={title}
+            subtitle={`Edited ${formatRecentDate(updatedAt)}`}
+            hasChevron
+            onPress={() => router.replace(`/corpus/${id}`)}
+          />
+        </RowGroup>
+      </>
+    );
+  }
+  const isOutOfSpace: boolean = hasErrorCode(error, 'not-enough-space');
+  return (
+    <>
+      <EmptyState
+        icon={ArchiveX}
+        tone="danger"
+        title={isOutOfSpace ? getErrorMessage(error) : 'Could not restore'}
+        message={isOutOfSpace ? 'Free some space on this phone and try again.' : getErrorMessage(error)}
+      />
+      <RowGroup>
+        <Row title={fileName} subtitle="Nothing on this phone was changed." />
+      </RowGroup>
+    </>
+  );
+}

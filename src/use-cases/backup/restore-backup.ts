@@ -1,0 +1,125 @@
+import { runTransaction, type Database } from '../../db/database';
+import { refreshSourceStatuses } from '../../db/queries/change-tracking';
+import { countCorpusChunks } from '../../db/queries/chunk-counts';
+import { insertCorpusRow } from '../../db/queries/corpus-rows';
+import {
+  findCorpus,
+  listUnfinishedRestores,
+  markRestoreFinished,
+  markRestoreStarted,
+} from '../../db/queries/restore-rows';
+import { insertSavedCheck } from '../../db/queries/saved-checks';
+import { addImportedKeys } from '../../db/queries/signing-keys';
+import type { Corpus } from '../../db/schema/corpora';
+import type { BackupManifest } from '../../domain/backup/backup-schema';
+import { ContentChecker } from '../../domain/backup/content-checker';
+import type { ByteSource } from '../../domain/byte-source';
+import { AppError, hasErrorCode } from '../../domain/errors/app-error';
+import type { AppContext } from '../app-context';
+import { assertFreeSpace } from '../export/bundle-file';
+import { createPathWithRows } from '../files/file-transactions';
+import { getCorpusDirectory } from '../files/storage-paths';
+import type { JobOptions } from '../jobs/job';
+import { openBackup, type BackupReader } from './backup-reader';
+import { discardUnfinishedRestores } from './discard-unfinished-restores';
+import { restoreExport, restoreSource } from './restore-records';
+
+export interface RestoredCorpus {
+  corpusId: string;
+  backupTime: Date;
+  /** Includes the chunks that another model revision had embedded. */
+  staleChunkCount: number;
+}
+
+export class CorpusExistsError extends AppError {
+  constructor(readonly corpus: Corpus) {
+    super('backup-corpus-exists', `Corpus "${corpus.id}" is already in the database`);
+  }
+}
+
+function startRestore(database: Database, { corpus, createdAt }: BackupManifest): void {
+  runTransaction(database, () => {
+    insertCorpusRow(database, {
+      ...corpus,
+      createdAt: new Date(corpus.createdAt),
+      updatedAt: new Date(corpus.updatedAt),
+      lastBackupAt: new Date(createdAt),
+    });
+    markRestoreStarted(database, corpus.id);
+  });
+}
+
+async function restoreEntries(context: AppContext, reader: BackupReader): Promise<void> {
+  const checker = new ContentChecker();
+  for (const source of reader.manifest.sources) await restoreSource(context, reader, checker, source);
+  for (const record of reader.manifest.exports) await restoreExport(context, reader, record);
+}
+
+/** The transaction that runs this makes the corpus visible. */
+function finishRestore(database: Database, manifest: BackupManifest): RestoredCorpus {
+  const corpusId = manifest.corpus.id;
+  for (const check of manifest.savedChecks) {
+    insertSavedCheck(database, { ...check, corpusId, createdAt: new Date(check.createdAt) });
+  }
+  addImportedKeys(
+    database,
+    manifest.publicKeys.map((key) => ({ ...key, createdAt: new Date(key.createdAt) })),
+  );
+  refreshSourceStatuses(database, corpusId);
+  markRestoreFinished(database, corpusId);
+  return {
+    corpusId,
+    backupTime: new Date(manifest.createdAt),
+    staleChunkCount: countCorpusChunks(database, corpusId).stale,
+  };
+}
+
+async function restoreCorpus(context: AppContext, reader: BackupReader): Promise<RestoredCorpus> {
+  const { database } = context;
+  const { manifest } = reader;
+  const existingCorpus = findCorpus(database, manifest.corpus.id);
+  if (existingCorpus && listUnfinishedRestores(database).includes(existingCorpus.id)) {
+    throw new AppError(
+      'not-enough-space',
+      `An earlier restore of "${existingCorpus.id}" could not be deleted`,
+    );
+  }
+  if (existingCorpus) throw new CorpusExistsError(existingCorpus);
+  await assertFreeSpace(context, reader.byteCount);
+
+  startRestore(database, manifest);
+  context.searchCache.clear();
+  return createPathWithRows(
+    context,
+    getCorpusDirectory(manifest.corpus.id),
+    () => restoreEntries(context, reader),
+    () => finishRestore(database, manifest),
+  );
+}
+
+/** The unique indexes are what finds an id or a version that a backup repeats, or that another corpus has. */
+function isDamagedContentError(error: unknown): error is Error {
+  return hasErrorCode(error, 'zip-damaged') || /UNIQUE constraint failed/.test(String(error));
+}
+
+/**
+ * Adds the corpus of a backup file, or changes nothing. The caller releases `file`. Bundles that were exported
+ * after the backup can then be recorded with `adoptBundles`.
+ */
+export function restoreBackup(
+  context: AppContext,
+  file: ByteSource,
+  options: JobOptions = {},
+): Promise<RestoredCorpus> {
+  return context.publishingMutex.runExclusive(async () => {
+    await discardUnfinishedRestores(context);
+    try {
+      return await restoreCorpus(context, await openBackup(context.crypto, file, options));
+    } catch (error) {
+      await discardUnfinishedRestores(context);
+      throw isDamagedContentError(error)
+        ? new AppError('backup-damaged', error.message, { cause: error })
+        : error;
+    }
+  });
+}
