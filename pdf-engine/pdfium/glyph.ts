@@ -21,6 +21,10 @@ export interface Glyph {
   text: string;
   left: number;
   right: number;
+  /** The y halfway between the glyph's top and bottom. */
+  middle: number;
+  /** The x of the center of the space drawn before this glyph. It is read only for right-to-left text. */
+  spaceX: number | null;
   /** Increases at each space or line break that PDFium reports. */
   wordIndex: number;
   isRightToLeft: boolean;

@@ -29,7 +29,11 @@ function splitAtBaselineChanges(glyphs: Glyph[]): Glyph[][] {
   let referenceRun = glyphs[0]?.run;
   for (let index = 1; index < glyphs.length; index++) {
     const { run } = glyphs[index];
-    if (run === glyphs[index - 1].run) continue;
+    if (
+      run === glyphs[index - 1].run ||
+      isDisplacedByMark(glyphs[index], glyphs[index - 1], glyphs[index + 1])
+    )
+      continue;
     if (!sharesBaseline(referenceRun, run)) {
       rows.push(glyphs.slice(startIndex, index));
       startIndex = index;
@@ -41,6 +45,13 @@ function splitAtBaselineChanges(glyphs: Glyph[]): Glyph[][] {
   }
   if (glyphs.length > 0) rows.push(glyphs.slice(startIndex));
   return rows;
+}
+
+/** A letter drawn together with its vowel mark gets the mark's origin, far above or below the line. */
+function isDisplacedByMark(glyph: Glyph, previous: Glyph, next: Glyph | undefined): boolean {
+  if (!glyph.isRightToLeft) return false;
+  const hasMark = /\p{M}/u.test(glyph.text + (next?.run === glyph.run ? next.text : ''));
+  return hasMark && Math.abs(glyph.left - previous.left) < 2 * glyph.run.fontSize;
 }
 
 function sharesBaseline(first: TextRun, second: TextRun): boolean {
@@ -96,8 +107,11 @@ function createLine(glyphs: Glyph[]): PdfLine {
 /** Returns a run of the largest size that sets a quarter of the glyphs, which ignores inline code and scripts. */
 function findMainRun(glyphs: Glyph[]): TextRun {
   const firstRun = glyphs[0].run;
-  if (glyphs.every((glyph) => glyph.run.fontSize === firstRun.fontSize))
-    return glyphs[glyphs.length >> 1].run;
+  if (glyphs.every((glyph) => glyph.run.fontSize === firstRun.fontSize)) {
+    // The median of three passes over a raised or lowered glyph.
+    const runs = [firstRun, glyphs[glyphs.length >> 1].run, glyphs[glyphs.length - 1].run];
+    return runs.sort((a, b) => a.baseline - b.baseline)[1];
+  }
   const sizes = new Float64Array(glyphs.length);
   glyphs.forEach((glyph, index) => (sizes[index] = glyph.run.fontSize));
   const mainSize = sizes.sort()[Math.floor(glyphs.length * 0.75)];

@@ -7,6 +7,7 @@ import { readUtf16, type Pdfium } from './pdfium-module';
 import { readGlyphs } from './read-glyphs';
 import { readOutline } from './read-outline';
 import { renderPage, type PageBitmap } from './render-page';
+import { orientVerticalText } from './vertical-text';
 
 export { loadPdfium, type Pdfium } from './pdfium-module';
 
@@ -114,5 +115,6 @@ function readPage(pdfium: Pdfium, page: number): PdfPage {
   const [left, top, right, bottom] = runtime.HEAPF32.subarray(scratch >> 2, (scratch >> 2) + 4);
   const bounds = [left, bottom, right, top] as const;
   const rotation = toQuarterTurns(api.FPDFPage_GetRotation(page));
-  return { bounds, rotation, lines: groupLines(readGlyphs(pdfium, page, bounds)) };
+  const glyphs = orientVerticalText(readGlyphs(pdfium, page, bounds), right - left);
+  return { bounds, rotation, lines: groupLines(glyphs) };
 }

@@ -7,9 +7,10 @@ interface Token {
   type: 'R' | 'L' | 'digit' | 'neutral';
 }
 
-// In ems. Cursive letters overlap, so a narrower gap is a space only if PDFium reports one too.
+// In ems. Cursive letters overhang their neighbors and the spaces between them, so gaps alone are unreliable.
 const MIN_UNREPORTED_SPACE_WIDTH = 0.3;
 const MIN_REPORTED_SPACE_WIDTH = 0.1;
+const MIN_UNDRAWN_SPACE_WIDTH = 0.45;
 const OPENING_BRACKETS = '([{«';
 const CLOSING_BRACKETS = ')]}»';
 
@@ -35,7 +36,11 @@ export function sortVisually(row: Glyph[]): Glyph[] {
 
 function isSameWord(word: Glyph, glyph: Glyph): boolean {
   const gap = Math.max(word.left - glyph.right, glyph.left - word.right);
-  return word.wordIndex === glyph.wordIndex && gap < MIN_UNREPORTED_SPACE_WIDTH * glyph.run.fontSize;
+  return (
+    glyph.spaceX === null &&
+    word.wordIndex === glyph.wordIndex &&
+    gap < MIN_UNREPORTED_SPACE_WIDTH * glyph.run.fontSize
+  );
 }
 
 /** Converts glyphs in visual order, of which some are right-to-left, to text in logical order. */
@@ -54,18 +59,25 @@ export function getBidirectionalText(glyphs: Glyph[]): LineText {
 }
 
 function createTokens(glyphs: Glyph[]): Token[] {
-  const tokens: Token[] = [];
-  glyphs.forEach((glyph, index) => {
-    const previous = glyphs[index - 1];
-    if (previous) {
-      const minWidth =
-        previous.wordIndex === glyph.wordIndex ? MIN_UNREPORTED_SPACE_WIDTH : MIN_REPORTED_SPACE_WIDTH;
-      if (glyph.left - previous.right >= minWidth * glyph.run.fontSize)
-        tokens.push({ text: ' ', type: 'neutral' });
-    }
-    tokens.push({ text: glyph.text, type: getTokenType(glyph) });
+  const drawnSpaces = glyphs.map((glyph) => glyph.spaceX).filter((x) => x !== null);
+  return glyphs.flatMap((glyph, index): Token[] => {
+    const token = { text: glyph.text, type: getTokenType(glyph) };
+    return index > 0 && hasSpaceBetween(glyphs[index - 1], glyph, drawnSpaces)
+      ? [{ text: ' ', type: 'neutral' }, token]
+      : [token];
   });
-  return tokens;
+}
+
+function hasSpaceBetween(left: Glyph, right: Glyph, drawnSpaces: number[]): boolean {
+  const gap = (right.left - left.right) / right.run.fontSize;
+  if (drawnSpaces.length <= 1)
+    return (
+      gap >= (left.wordIndex === right.wordIndex ? MIN_UNREPORTED_SPACE_WIDTH : MIN_REPORTED_SPACE_WIDTH)
+    );
+  return (
+    gap >= MIN_UNDRAWN_SPACE_WIDTH ||
+    drawnSpaces.some((x) => 2 * x > left.left + left.right && 2 * x < right.left + right.right)
+  );
 }
 
 function getTokenType({ text, isRightToLeft }: Glyph): Token['type'] {

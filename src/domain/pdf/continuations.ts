@@ -6,7 +6,7 @@ import {
   endsSentence,
   endsWithHyphenatedWord,
   endsWithLeader,
-  startsLowercase,
+  startsMidSentence,
   startsWithBullet,
   startsWithEnumerator,
 } from './text-patterns';
@@ -81,28 +81,23 @@ function findContinuation(
     if (candidate.kind === 'side') continue;
     const isInSameFont =
       isSameSize(firstRow.fontSize, fontSize) || isSameSize(getLastRow(candidate).fontSize, fontSize);
-    const runsOn = isMidSentence && startsLowercase(firstRow.text);
+    const runsOn = isMidSentence && startsMidSentence(firstRow.text);
 
-    if (candidate.kind === 'code' && candidate.column === block.column) return undefined;
+    const isAdjacent = nextIndex === index + 1;
+    if (candidate.kind === 'code' && isAdjacent && candidate.column === block.column) return undefined;
     if (isInSameFont && (candidate.kind === 'text' || candidate.kind === 'code')) {
-      const isAdjacent = nextIndex === index + 1;
-      const isLabel = !isAdjacent && !isWide(firstRow) && !endsSentence(getLastRow(candidate).text);
-      const isBesideFloat =
-        ['caption', 'table'].includes(blocks[nextIndex - 1].kind) &&
-        candidate.column === blocks[nextIndex - 1].column;
-      const isFloatText = isLabel || (isBesideFloat && candidate.rows.length === 1 && !runsOn);
-      if (!(isMidSentence && isFloatText)) {
-        if (
-          candidate.column === block.column &&
-          !(runsOn && isInterrupted(block, candidate, isAdjacent, typography))
-        )
-          return undefined;
-        return (runsOn || !hasSkippedText) && isContinuation(block, candidate, typography)
-          ? candidate
-          : undefined;
+      const isInSameColumn = candidate.column === block.column;
+      if (isInSameColumn && !isInterrupted(block, candidate, isAdjacent, typography)) return undefined;
+      if (
+        !isMidSentence ||
+        isProse(candidate) ||
+        (runsOn && !hasSkippedText && candidate.rows.length === 1 && candidate.column.rows.some(isWide))
+      ) {
+        const isPlausible = runsOn || !(hasSkippedText || isInSameColumn);
+        return isPlausible && isContinuation(block, candidate, typography) ? candidate : undefined;
       }
       hasSkippedText = true;
-    } else if (candidate.kind === 'code' && firstRow.page !== lastRow.page && !hasSkippedText) {
+    } else if (candidate.kind === 'code' && candidate.rowIndex === 0 && !isMidSentence) {
       return undefined;
     } else if (isLargerSize(firstRow.fontSize, fontSize)) {
       if (!isMidSentence) return undefined;
@@ -110,6 +105,15 @@ function findContinuation(
     }
   }
   return undefined;
+}
+
+/** Tells running text from the labels of a figure and the cells of a table. */
+function isProse(block: Block): boolean {
+  return (
+    endsSentence(getLastRow(block).text) ||
+    (block.rows.length > 1 && isWide(block.rows[0])) ||
+    block.kind === 'code'
+  );
 }
 
 function isInterrupted(block: Block, candidate: Block, isAdjacent: boolean, typography: Typography): boolean {
@@ -122,11 +126,11 @@ function isContinuation(block: Block, candidate: Block, typography: Typography):
   const lastRow = getLastRow(block);
   const firstRow = candidate.rows[0];
   const isMidSentence = !endsSentence(lastRow.text);
-  const isLowercase = startsLowercase(firstRow.text);
+  const isLowercase = startsMidSentence(firstRow.text);
   if (startsWithBullet(firstRow.text)) return false;
   if (endsWithHyphenatedWord(lastRow.text) && isLowercase) return true;
 
-  const isNearlyFull = lastRow.right - block.column.left >= 0.7 * (block.column.right - block.column.left);
+  const isNearlyFull = lastRow.right - block.column.left >= 0.55 * (block.column.right - block.column.left);
   const isShort = endsEarly(block, { ...firstRow, right: -Infinity }, typography);
   if (isShort) return isMidSentence && isLowercase && isNearlyFull && candidate.kind === 'text';
   if (startsWithEnumerator(firstRow.text) && (!isMidSentence || startsWithEnumerator(block.rows[0].text)))
@@ -135,7 +139,7 @@ function isContinuation(block: Block, candidate: Block, typography: Typography):
   if (candidate.kind === 'code' && !(isMidSentence && candidate.rows.length === 1)) return false;
   if (isBold(firstRow) !== isBold(lastRow) && (!isMidSentence || candidate.rows.length === 1)) return false;
   if (isIndentedDifferently(block, candidate)) return false;
-  return isMidSentence || continuesAfterSentence(block, candidate, typography);
+  return isMidSentence || continuesAfterSentence(block, typography);
 }
 
 /** Whether the candidate's first row starts at another offset than a further row of `block` would. */
@@ -153,10 +157,9 @@ function isIndentedDifferently(block: Block, candidate: Block): boolean {
 }
 
 /** A column ends with a full line and a full stop. Only an indent convention or justification can tell. */
-function continuesAfterSentence(block: Block, candidate: Block, typography: Typography): boolean {
+function continuesAfterSentence(block: Block, typography: Typography): boolean {
   const lastRow = getLastRow(block);
   if (lastRow.text.endsWith(':')) return false;
   if (typography.firstLineIndent > 0) return true;
-  const isFlush = block.column.right - lastRow.right <= 0.3 * lastRow.fontSize;
-  return typography.isJustified ? isFlush : block.rows.length <= 2 || candidate.rows.length === 1;
+  return typography.continuesAfterFullSentence;
 }

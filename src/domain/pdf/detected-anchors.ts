@@ -34,7 +34,9 @@ export function createDetectedAnchors(
     const prominence = getProminence(heading);
     // A heading in a style of its own, such as "References", joins the next level down.
     const depth = levels.findIndex((level) => level <= prominence);
-    if (depth === -1 || (levels[depth] !== prominence && getPage(heading) <= TITLE_PAGE_COUNT)) return [];
+    const isTitleMatter =
+      getPage(heading) <= TITLE_PAGE_COUNT && (levels[depth] !== prominence || /[,@]/.test(heading.text));
+    if (depth === -1 || isTitleMatter) return [];
     const [{ rows, rowIndex }] = heading.chain;
     return [
       {

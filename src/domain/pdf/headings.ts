@@ -1,7 +1,7 @@
 import { isLargerSize } from './font-sizes';
 import type { BlockChain } from './layout';
 import { isBold } from './row-breaks';
-import { endsWithLeader, startsLowercase, startsWithBullet } from './text-patterns';
+import { endsWithLeader, startsMidSentence, startsWithBullet } from './text-patterns';
 import type { Typography } from './typography';
 
 const MAX_HEADING_ROW_COUNT = 3;
@@ -26,10 +26,10 @@ export function isHeading(chain: BlockChain, typography: Typography): boolean {
   if (kind === 'table' && (!isNumbered || rows[0].cellCount > 2 || /\d$/.test(text))) return false;
   if (isLargerSize(rows[0].fontSize, 1.05 * typography.bodyFontSize))
     return rows.length === 1 || !CLAUSE_END.test(text);
-  if (isLargerSize(0.88 * typography.bodyFontSize, rows[0].fontSize) || startsLowercase(text)) return false;
+  if (isLargerSize(0.88 * typography.bodyFontSize, rows[0].fontSize) || startsMidSentence(text)) return false;
   if (rows.every(isBold)) return isNumbered || rows.length === 1 || !CLAUSE_END.test(text);
   const isUppercase = /\p{Lu}{4}/u.test(text) && !/\p{Ll}/u.test(text) && /^[\p{L}\d]/u.test(text);
-  return rows.length === 1 && !CLAUSE_END.test(text) && isUppercase;
+  return rows.length === 1 && isUppercase && !/[,;"'’”]$/.test(text);
 }
 
 /** Returns how many numbers a heading starts with: 2 for "3.1 Methods", 0 for "Methods". */

@@ -19,6 +19,8 @@ const HYPHENATED_PREFIXES = new Set([
   'ninety',
 ]);
 const DERIVATIONAL_SUFFIX = /^(?:ish|ing|ness|less|ly|ed|er|hood)/;
+const CLOSED_PREFIX = /^(?:over|under|with|inter|counter|fore|super|down|back)$/;
+const PARTICIPLE = /^[a-z]{3,}(?:ed|ing)$/;
 // Shorter halves, such as "in" and "to", are words and syllables alike.
 const MIN_COMPOUND_PART_LENGTH = 4;
 
@@ -46,6 +48,17 @@ export function isCompoundHyphen(line: string, nextLine: string, vocabulary: Voc
   if (!isWord(left) || !isWord(right)) return false;
   // Typesetters avoid adding a hyphen to a word that has one.
   if (stem[stem.length - left.length - 1] === '-' || nextLine[right.length] === '-') return true;
+  if (isEnglishParticiple(left, right, wordCounts)) return true;
   const formsCompounds = compoundPartCounts.has(`${left}-`) || compoundPartCounts.has(`-${right}`);
   return formsCompounds && Math.min(left.length, right.length) >= MIN_COMPOUND_PART_LENGTH;
+}
+
+/** English hyphenates a noun or an adverb before a participle: "beech-covered", "fast-flowing". */
+function isEnglishParticiple(left: string, right: string, wordCounts: Vocabulary['wordCounts']): boolean {
+  return (
+    wordCounts.has('the') &&
+    left.length >= MIN_COMPOUND_PART_LENGTH &&
+    !CLOSED_PREFIX.test(left) &&
+    PARTICIPLE.test(right)
+  );
 }

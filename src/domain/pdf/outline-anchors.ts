@@ -4,6 +4,7 @@ import { isLargerSize } from './font-sizes';
 import type { Column, Row, SectionAnchor } from './layout';
 import { getUprightX, getUprightY } from './page-geometry';
 import type { PdfOutlineEntry } from './pdf-content';
+import { getRunInHeadingLength } from './run-in-headings';
 import { isBold } from './row-breaks';
 import { addToGroup } from './statistics';
 
@@ -109,7 +110,12 @@ function locateEntry(
     usedRows.has(rows[index]) ? 0 : countHeadingRows(title, titleLetters, pageRows, index, isProminent);
   const indexes = rows.map((_, index) => index).sort((a, b) => getRank(a) - getRank(b));
   const index = indexes.find((rowIndex) => matchAt(rowIndex) > 0);
-  if (index === undefined) return anchor;
+  if (index === undefined) {
+    const runInIndex = indexes.find(
+      (rowIndex) => !usedRows.has(rows[rowIndex]) && getRunInHeadingLength(rows[rowIndex].text, title) > 0,
+    );
+    return { ...anchor, rowIndex: runInIndex ?? destinationIndex };
+  }
   const labelRow = rows[index - 1];
   const hasLabel = labelRow && !usedRows.has(labelRow) && isProminent(labelRow) && LABEL.test(labelRow.text);
   const rowIndex = hasLabel ? index - 1 : index;

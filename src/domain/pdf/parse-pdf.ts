@@ -7,8 +7,15 @@ import { chainBlocks } from './continuations';
 import { createDetectedAnchors, type HeadingParagraph } from './detected-anchors';
 import { findBodyFont, normalizeFonts } from './font-sizes';
 import { isHeading } from './headings';
-import type { BlockChain, PageLines, TextLine } from './layout';
-import { findMarginLines, summarizeHeaders, type MarginRole, type RecurringLine } from './margin-lines';
+import type { BlockChain } from './layout';
+import { mapPages } from './map-pages';
+import {
+  restoreMargins,
+  separateMargins,
+  summarizeHeaders,
+  type MarginOptions,
+  type RecurringLine,
+} from './margin-lines';
 import { findOutlineAnchors } from './outline-anchors';
 import { createPageLines, isRightToLeftDocument } from './page-lines';
 import { createParagraph } from './paragraph-text';
@@ -24,12 +31,10 @@ import {
 import { measureTypography, type Typography } from './typography';
 import { buildVocabulary, type Vocabulary } from './vocabulary';
 
-export interface PdfExtractionOptions {
+export interface PdfExtractionOptions extends MarginOptions {
   /** 1-based physical pages, inclusive; null for the first or last page. */
   pageStart: number | null;
   pageEnd: number | null;
-  stripHeaders: boolean;
-  stripPageNumbers: boolean;
   /** Applies only to a PDF without an outline. */
   useDetectedHeadings: boolean;
 }
@@ -55,7 +60,7 @@ export async function parsePdf(
   checkpoint: Checkpoint,
 ): Promise<ParsedPdf> {
   const range = getPageRange(options, content.pages.length);
-  const isInRange = (page: number): boolean => page >= range.firstPage && page <= range.lastPage;
+  const selectRange = <Page>(allPages: Page[]): Page[] => allPages.slice(range.firstPage - 1, range.lastPage);
 
   const isMirrored = isRightToLeftDocument(content.pages);
   const rawPages = await mapPages(content.pages, checkpoint, (page, index) =>
@@ -64,19 +69,16 @@ export async function parsePdf(
   const bodyFont = await findBodyFont(rawPages, checkpoint);
   const fullPages = await mapPages(rawPages, checkpoint, (page) => normalizeFonts(page, bodyFont));
 
-  const marginRoles = await findMarginLines(fullPages, bodyFont.size, checkpoint);
-  for (const line of await findRepeatedLines(fullPages, checkpoint))
-    if (!marginRoles.has(line)) marginRoles.set(line, 'header');
-  const pages = await mapPages(fullPages, checkpoint, (page) => separateMargins(page, marginRoles, options));
+  const separatedPages = await separateMargins(fullPages, bodyFont.size, checkpoint);
+  const pages = await mapPages(separatedPages, checkpoint, (page) => restoreMargins(page, options));
 
   const columns = await findColumns(pages, checkpoint);
   const typography = await measureTypography(columns, bodyFont.size, checkpoint);
   const vocabulary = await buildVocabulary(columns, checkpoint);
   const outlineAnchors = await findOutlineAnchors(content.info.outline, columns, bodyFont.size, checkpoint);
 
-  const pagesInRange = pages.slice(range.firstPage - 1, range.lastPage);
   const headingRows = new Set(outlineAnchors.flatMap((anchor) => anchor.headingRows));
-  const blocks = await findBlocks(pagesInRange, columns, headingRows, typography, checkpoint);
+  const blocks = await findBlocks(selectRange(pages), columns, headingRows, typography, checkpoint);
   const chains = await chainBlocks(blocks, findSectionStarts(blocks, outlineAnchors), typography, checkpoint);
   const { paragraphs, headings } = await createParagraphs(chains, typography, vocabulary, checkpoint);
 
@@ -94,14 +96,16 @@ export async function parsePdf(
   const pageLabels = content.pages.map(
     (_, index) => cleanLine(content.info.pageLabels[index] ?? '') || String(index + 1),
   );
-  const rolesInRange = new Map([...marginRoles].filter(([line]) => isInRange(line.page.number)));
   return {
     sections: createSections(anchors, bodyParagraphs, range, pageLabels),
     pageLabels,
-    recurringLines: summarizeHeaders(rolesInRange),
-    pageNumberCount: [...rolesInRange.values()].filter((role) => role === 'page-number').length,
-    pagesWithoutText: fullPages
-      .filter(({ page, lines }) => lines.length === 0 && isInRange(page.number))
+    recurringLines: summarizeHeaders(selectRange(separatedPages)),
+    pageNumberCount: selectRange(separatedPages).reduce(
+      (count, page) => count + page.pageNumberLines.length,
+      0,
+    ),
+    pagesWithoutText: selectRange(fullPages)
+      .filter(({ lines }) => lines.length === 0)
       .map(({ page }) => page.number),
     hasOutline,
     hasDetectedHeadings: detectedAnchors.length > 0,
@@ -110,36 +114,6 @@ export async function parsePdf(
 
 function getPageRange({ pageStart, pageEnd }: PdfExtractionOptions, pageCount: number): PageRange {
   return { firstPage: Math.max(pageStart ?? 1, 1), lastPage: Math.min(pageEnd ?? pageCount, pageCount) };
-}
-
-async function mapPages<Input>(
-  pages: readonly Input[],
-  checkpoint: Checkpoint,
-  convert: (page: Input, index: number) => PageLines,
-): Promise<PageLines[]> {
-  const results: PageLines[] = [];
-  for (let index = 0; index < pages.length; index++) {
-    await checkpoint();
-    results.push(convert(pages[index], index));
-  }
-  return results;
-}
-
-/** Takes margin lines out of the reading order. Those that the options keep become side lines, so they split no paragraph. */
-function separateMargins(
-  { page, lines, sideLines }: PageLines,
-  roles: ReadonlyMap<TextLine, MarginRole>,
-  options: PdfExtractionOptions,
-): PageLines {
-  const isKept = (line: TextLine): boolean => {
-    const role = roles.get(line);
-    return role === undefined || !(role === 'header' ? options.stripHeaders : options.stripPageNumbers);
-  };
-  return {
-    page,
-    lines: lines.filter((line) => !roles.has(line)),
-    sideLines: [...lines.filter((line) => roles.has(line)), ...sideLines].filter(isKept),
-  };
 }
 
 async function createParagraphs(

@@ -1,15 +1,100 @@
 import type { DocumentMetadata } from '../parsed-document';
-import type { PdfContent } from './pdf-content';
+import { cleanLine } from '../text/clean-text';
+import { isSameSize } from './font-sizes';
+import type { Row } from './layout';
+import { createPageLines, isRightToLeftDocument, UNKNOWN_GLYPH } from './page-lines';
+import type { PdfContent, PdfPage } from './pdf-content';
+import { createRows } from './rows';
+import { isUnspacedScript } from './scripts';
+import { getMedian } from './statistics';
 
-export function getPdfMetadata({ info }: PdfContent): DocumentMetadata {
+const JUNK_TITLES = [
+  /^(?:untitled|unknown|title|no title|document|presentation|slide|layout|print|sans titre|unbenannt)[\s\d-]*(?:document)?$/i,
+  /^microsoft (?:word|powerpoint|excel)\b/i,
+  /\.(?:docx?|odt|rtf|txt|tex|dvi|e?ps|pdf|indd|qx[dp]|fm|p65|pmd|pptx?|xlsx?|html?|xml|tiff?|jpe?g|png)$/i,
+  // A typesetter's job name and page range: "pone.0115884 1..14".
+  /\d\.\.\d+$/,
+  /^(?:doi:|pii:|https?:|file:|[a-z]:\\|\/)/i,
+  // One token with digits or underscores, such as a manuscript number.
+  /^(?=.*[a-z])[\w.-]*(?:_|\d{3})[\w.-]*$/i,
+  /^[^\p{L}\p{N}]*$|^\d{5,}$/u,
+];
+const JUNK_AUTHORS = [
+  /^(?:unknown|author|admin(?:istrator)?|owner|(?:windows |microsoft office )?user|usu[aá]rio|utilisateur)$/i,
+  // A login name.
+  /^[a-z\d._-]*$|^\w*\d\w*$/,
+];
+const AUTHOR_SEPARATOR = /\s*(?:,\s*(?:and |& )?| and | & )\s*/;
+const ORGANIZATION_SUFFIX = /^(?:inc|ltd|llc|jr|sr)\b/i;
+const YEAR = /\b(?:1[5-9]|20)\d\d\b/g;
+const YEAR_STATEMENTS = [
+  /\bpublished(?: online)?:? .{0,24}\d{4}/i,
+  /(?:©|\(c\)|copyright)\D{0,40}\d{4}(?:\s*[,–-]+\s*\d{4})*/i,
+];
+// The copyright page follows the half title and the title page.
+const IMPRINT_PAGE_COUNT = 6;
+const MAX_TITLE_LENGTH = 300;
+// A title is larger than the text around it, and not a drop cap or a logo's initials.
+const MIN_TITLE_SIZE_RATIO = 1.1;
+const MIN_TITLE_LETTER_COUNT = 4;
+// In ems between baselines.
+const MAX_TITLE_PITCH = 2.2;
+
+/** Returns the citation fields that the PDF states. Its creation date is not a publication year, so only print counts. */
+export function getPdfMetadata({ info, pages }: PdfContent): DocumentMetadata {
+  const title = cleanLine(info.metadata.title);
   return {
-    title: info.metadata.title || null,
-    authors: info.metadata.author || null,
-    year: null,
+    title: JUNK_TITLES.some((pattern) => pattern.test(title)) ? findLargestText(pages[0]) : title,
+    authors: formatAuthors(cleanLine(info.metadata.author)),
+    year: findPrintedYear(pages.slice(0, IMPRINT_PAGE_COUNT)),
     publisher: null,
   };
 }
 
 export function hasSelectableText(content: PdfContent): boolean {
   return content.pages.some((page) => page.lines.some(([text]) => /[\p{L}\p{N}]/u.test(text)));
+}
+
+/** Separates "Ann Lee, Bo Wu and Cy Dean" by semicolons, and leaves "Lee, Ann" as it is. */
+function formatAuthors(author: string): string | null {
+  if (JUNK_AUTHORS.some((pattern) => pattern.test(author))) return null;
+  if (author.includes(';')) return author;
+  const names = author.split(AUTHOR_SEPARATOR).filter((name) => name !== '');
+  return names.every((name) => name.includes(' ') && !ORGANIZATION_SUFFIX.test(name))
+    ? names.join('; ')
+    : author;
+}
+
+function findPrintedYear(pages: readonly PdfPage[]): number | null {
+  const texts = pages.flatMap((page) => page.lines.map(([text]) => text));
+  const statements = YEAR_STATEMENTS.flatMap((pattern) => texts.map((text) => pattern.exec(text)?.[0]));
+  const years = statements.map((statement) => statement?.match(YEAR)).find((matches) => matches);
+  return years ? Math.max(...years.map(Number)) : null;
+}
+
+function findLargestText(page: PdfPage): string | null {
+  const { lines } = createPageLines(page, 1, isRightToLeftDocument([page]));
+  const wordLines = lines.filter(
+    (line) => (line.text.match(/\p{L}/gu)?.length ?? 0) >= MIN_TITLE_LETTER_COUNT,
+  );
+  const titleSize = wordLines.reduce((size, line) => Math.max(size, line.fontSize), 0);
+  const rows = createRows(lines.filter((line) => isSameSize(line.fontSize, titleSize)));
+  const endIndex = rows.findIndex(
+    (row, index) => index > 0 && row.baseline - rows[index - 1].baseline > MAX_TITLE_PITCH * titleSize,
+  );
+  const titleRows = endIndex === -1 ? rows : rows.slice(0, endIndex);
+  const usualSize = getMedian(wordLines.map((line) => line.fontSize)) ?? 0;
+  const isCoverPage = wordLines.length <= 3 && !/\.$/.test(titleRows.at(-1)?.text ?? '.');
+  if (titleSize < MIN_TITLE_SIZE_RATIO * usualSize && !isCoverPage) return null;
+  const title = cleanLine(
+    titleRows
+      .reduce(appendRow, '')
+      .replaceAll(UNKNOWN_GLYPH, '')
+      .replace(/[*†‡⁰¹²³⁴-⁹]+$/, ''),
+  );
+  return title === '' || title.length > MAX_TITLE_LENGTH ? null : title;
+}
+
+function appendRow(title: string, row: Row): string {
+  return title.endsWith('-') || isUnspacedScript(row.text) ? title + row.text : `${title} ${row.text}`;
 }

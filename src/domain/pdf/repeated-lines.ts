@@ -12,7 +12,7 @@ const MAX_BASELINE_SHIFT = 1;
 export async function findRepeatedLines(
   allPages: readonly PageLines[],
   checkpoint: Checkpoint,
-): Promise<TextLine[]> {
+): Promise<Set<TextLine>> {
   const pages = allPages.filter(({ lines }) => lines.length > 0);
   const minPageCount = Math.max(2, MIN_PAGE_SHARE * pages.length);
   const step = Math.ceil(pages.length / SAMPLE_PAGE_COUNT);
@@ -33,7 +33,7 @@ export async function findRepeatedLines(
     .filter((lines) => new Set(lines.map((line) => line.page)).size >= minPageCount)
     .flat();
   // Identical pages are copies of the body, not headers.
-  return repeatedLines.length < lineCount ? repeatedLines : [];
+  return new Set(repeatedLines.length < lineCount ? repeatedLines : []);
 }
 
 function getAllLines({ lines, sideLines }: PageLines): TextLine[] {

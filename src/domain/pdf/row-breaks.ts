@@ -5,7 +5,7 @@ import {
   endsSentence,
   endsWithHyphenatedWord,
   endsWithLeader,
-  startsLowercase,
+  startsMidSentence,
   startsWithBullet,
   startsWithCaptionLabel,
   startsWithEnumerator,
@@ -53,11 +53,12 @@ export function classifyBreak(
     next,
     typography,
     isPreviousShort: endsEarly(block, row, typography),
-    isSentenceBoundary: endsSentence(previous.text) && !startsLowercase(row.text),
+    isSentenceBoundary: endsSentence(previous.text) && !startsMidSentence(row.text),
   };
   if (block.kind === 'code' && isMonospace(row)) return isSpaced(context) ? 'paragraph' : 'line';
   if (changesFont(context) || isSpaced(context) || startsItem(context)) return 'paragraph';
   if (isHeadingContinuation(context)) return 'wrap';
+  if (isIndentedFirstRow(context)) return 'paragraph';
   if (context.isPreviousShort) return classifyShortRow(context);
   return changesIndent(context) ? 'paragraph' : 'wrap';
 }
@@ -73,7 +74,7 @@ export function isBold(row: Row): boolean {
 /** Whether the last row of `block` ends before a wrap would have moved the first word of `row` down. */
 export function endsEarly({ rows, column }: Block, row: Row, typography: Typography): boolean {
   const previous = rows[rows.length - 1];
-  if (endsWithHyphenatedWord(previous.text) && startsLowercase(row.text)) return false;
+  if (endsWithHyphenatedWord(previous.text) && startsMidSentence(row.text)) return false;
   const em = previous.fontSize;
   // A quotation or an abstract has a margin of its own, which two of its rows reveal.
   const isWide = previous.right - previous.left >= 0.5 * (column.right - column.left);
@@ -92,12 +93,29 @@ export function endsEarly({ rows, column }: Block, row: Row, typography: Typogra
   );
 }
 
-function changesFont({ block, previous, row, isPreviousShort, isSentenceBoundary }: RowContext): boolean {
+function changesFont({
+  block,
+  previous,
+  row,
+  typography,
+  isPreviousShort,
+  isSentenceBoundary,
+}: RowContext): boolean {
   const isWrapped = !isPreviousShort && !isSentenceBoundary;
   if (!isSameSize(previous.fontSize, row.fontSize) && !isSameSize(block.rows[0].fontSize, row.fontSize)) {
     const sizeRatio = Math.min(previous.fontSize, row.fontSize) / Math.max(previous.fontSize, row.fontSize);
     const isAligned = row.left - previous.left < MIN_INDENT * row.fontSize || block.rows.length === 1;
-    if (!isWrapped || !isAligned || sizeRatio < MIN_INLINE_SIZE_RATIO || isBold(previous) !== isBold(row))
+    const isDisplayType = isLargerSize(
+      Math.max(previous.fontSize, row.fontSize),
+      1.05 * typography.bodyFontSize,
+    );
+    if (
+      !isWrapped ||
+      !isAligned ||
+      isDisplayType ||
+      sizeRatio < MIN_INLINE_SIZE_RATIO ||
+      isBold(previous) !== isBold(row)
+    )
       return true;
   }
   if (isBold(row) && !isBold(previous)) return !isWrapped;
@@ -128,23 +146,24 @@ function isSpaced({
         ? Math.max(documentPitch, previous.baseline - rows[0].baseline)
         : documentPitch;
   if (pitch <= typography.maxPitchRatio * Math.max(blockPitch, row.fontSize)) return false;
-  if (isPreviousShort || isSentenceBoundary || block.kind === 'code') return true;
+  if (isPreviousShort || isSentenceBoundary || block.kind === 'code' || isMonospace(row)) return true;
   // The text runs on, so the distance is a stretched line or this paragraph's own wider leading.
-  const isStretched =
-    pitch <= MAX_STRETCHED_PITCH_RATIO * blockPitch && startsLowercase(row.text) && !isMonospace(row);
+  const isStretched = pitch <= MAX_STRETCHED_PITCH_RATIO * blockPitch && startsMidSentence(row.text);
   const hasOwnLeading =
     rows.length === 1 &&
     pitch <= MAX_DOUBLE_SPACED_PITCH * row.fontSize &&
-    (startsLowercase(row.text) ||
+    (startsMidSentence(row.text) ||
       (next !== undefined && Math.abs(next.baseline - row.baseline - pitch) <= 0.1 * row.fontSize));
   return !isStretched && !hasOwnLeading;
 }
 
 function startsItem({ block, previous, row, isPreviousShort, isSentenceBoundary }: RowContext): boolean {
   if (startsWithBullet(row.text) || endsWithLeader(previous.text)) return true;
-  if (row.cellCount > 1 && previous.cellCount > 1 && (isPreviousShort || !startsLowercase(row.text)))
+  if (row.cellCount > 1 && previous.cellCount > 1 && (isPreviousShort || !startsMidSentence(row.text)))
     return true;
+  if (previous.cellCount > 1 && /\d$/.test(previous.text) && !startsMidSentence(row.text)) return true;
   if (startsWithEnumerator(row.text)) {
+    if (/[:;]$/.test(previous.text) && row.left > block.column.left + 1) return true;
     const firstRow = block.rows[0];
     const isSibling =
       startsWithEnumerator(firstRow.text) && Math.abs(firstRow.left - row.left) < MIN_INDENT * row.fontSize;
@@ -170,6 +189,31 @@ function isHeadingContinuation({ block, previous, row, typography }: RowContext)
   );
 }
 
+/** Whether the row is full and has the document's first-line indent, and the row below it has none. */
+function isIndentedFirstRow({
+  block,
+  previous,
+  row,
+  next,
+  typography,
+  isPreviousShort,
+}: RowContext): boolean {
+  if (
+    !next ||
+    !isFirstLineIndent((row.left - next.left) / row.fontSize, typography) ||
+    hasRoomFor(next, row, block.column.right)
+  )
+    return false;
+  const mayBeHanging = previous.left < row.left - 1 && !isPreviousShort;
+  return (
+    !mayBeHanging &&
+    (isPreviousShort || !startsMidSentence(row.text)) &&
+    !startsWithEnumerator(next.text) &&
+    !startsWithBullet(next.text) &&
+    (block.rows.length === 1 || isPreviousShort)
+  );
+}
+
 function classifyShortRow(context: RowContext): RowBreak {
   const { block, previous, row, typography, isSentenceBoundary } = context;
   const { column } = block;
@@ -178,7 +222,7 @@ function classifyShortRow(context: RowContext): RowBreak {
     Math.abs(indent) < MIN_INDENT ||
     (block.rows.length === 1 && indent < 0 && isFirstLineIndent(-indent, typography));
   const isNearlyFull = previous.right - column.left >= MIN_RAGGED_WIDTH_RATIO * (column.right - column.left);
-  const runsOn = !endsSentence(previous.text) && startsLowercase(row.text);
+  const runsOn = !endsSentence(previous.text) && startsMidSentence(row.text);
   if (previous.cellCount > 1 || row.cellCount > 1)
     return runsOn && row.cellCount === 1 ? 'wrap' : 'paragraph';
   if (runsOn && (isNearlyFull || Math.abs(previous.right - row.right) < 4 * row.fontSize)) {
@@ -209,7 +253,7 @@ function changesIndent({ block, previous, row, next, typography, isSentenceBound
   const indent = (row.left - previous.left) / em;
   const isSecondRow = block.rows.length === 1;
   const runsOn =
-    !endsSentence(previous.text) && (startsLowercase(row.text) || endsWithHyphenatedWord(previous.text));
+    !endsSentence(previous.text) && (startsMidSentence(row.text) || endsWithHyphenatedWord(previous.text));
   const returnsLeft = next !== undefined && (row.left - next.left) / em >= MIN_INDENT;
 
   if (indent <= -MIN_INDENT) return !isSecondRow && !runsOn;

@@ -5,8 +5,12 @@ import { startsWithBullet, startsWithEnumerator } from './text-patterns';
 
 // Lengths are in ems.
 const MAX_BASELINE_SHIFT = 0.55;
-// Justification rarely stretches a space this far, and never just one space of a line.
 const MIN_CELL_GAP = 1.8;
+const MIN_NUMBER_CELL_GAP = 0.9;
+const NUMBER_CELL = /^[-−+(]?\d[\d.,]*[%)]?$/;
+const RUBY_TEXT = /^[\u3041-\u30ff ]+$/;
+const MAX_RUBY_SIZE_RATIO = 0.65;
+const MAX_RUBY_RISE = 1.3;
 const MIN_SPACE_WIDTH = 0.12;
 // A drop cap is at least two lines high.
 const MIN_DROP_CAP_RATIO = 1.9;
@@ -37,21 +41,32 @@ export function groupByBaseline(lines: readonly TextLine[]): TextLine[][] {
   return groups;
 }
 
-/** Joins the lines of one column, sorted from top to bottom, into rows. */
+/** Joins the lines of one column, sorted from top to bottom, into rows, and drops ruby readings. */
 export function createRows(lines: readonly TextLine[]): Row[] {
-  return groupByBaseline(attachDropCaps(lines)).map(createRow);
+  const rows = groupByBaseline(attachDropCaps(lines)).map(createRow);
+  return rows.filter((row, index) => !isRuby(row, rows[index + 1]));
 }
 
-export function createRow(lines: readonly TextLine[]): Row {
+/** Whether a row is the reading, in small kana, of characters in the row below it. */
+function isRuby(row: Row, baseRow: Row | undefined): boolean {
+  return (
+    baseRow !== undefined &&
+    row.fontSize <= MAX_RUBY_SIZE_RATIO * baseRow.fontSize &&
+    baseRow.baseline - row.baseline <= MAX_RUBY_RISE * baseRow.fontSize &&
+    RUBY_TEXT.test(row.text)
+  );
+}
+
+function createRow(lines: readonly TextLine[]): Row {
   const firstLine = lines[0];
   let mainLine = firstLine;
   let { right, style } = firstLine;
-  let cellCount = 1;
+  const cellCount = lines.length === 1 ? 1 : countCells(lines);
   const parts = [firstLine.text];
   for (let index = 1; index < lines.length; index++) {
     const line = lines[index];
     const gap = (line.left - right) / line.fontSize;
-    if (gap >= MIN_CELL_GAP && !(index === 1 && isListMarker(firstLine.text))) cellCount++;
+
     parts.push(Math.abs(gap) >= MIN_SPACE_WIDTH ? ' ' : '', line.text);
     right = Math.max(right, line.right);
     style &= line.style;
@@ -71,6 +86,20 @@ export function createRow(lines: readonly TextLine[]): Row {
     page: firstLine.page,
     cellCount: style & LINE_STYLE.monospace ? 1 : cellCount,
   };
+}
+
+function countCells(lines: readonly TextLine[]): number {
+  const cells = isListMarker(lines[0].text) ? lines.slice(1) : lines;
+  const gaps = cells.slice(1).map((line, index) => (line.left - cells[index].right) / line.fontSize);
+  const isNumber = (line: TextLine): boolean => NUMBER_CELL.test(line.text);
+  // Justification stretches every space of a line equally.
+  const isStretched =
+    gaps.length > 1 &&
+    !cells.some((line) => line.text.includes(' ') || isNumber(line)) &&
+    gaps.every((gap) => Math.abs(gap - gaps[0]) < 0.15);
+  if (isStretched) return 1;
+  const minGap = cells.filter(isNumber).length >= 2 ? MIN_NUMBER_CELL_GAP : MIN_CELL_GAP;
+  return 1 + gaps.filter((gap) => gap >= minGap).length;
 }
 
 function isListMarker(text: string): boolean {

@@ -1,6 +1,7 @@
 import type { ParsedParagraph, ParsedSection } from '../parsed-document';
 import { formatPageLocator } from '../text/locator';
 import type { Block, SectionAnchor } from './layout';
+import { removeRunInHeading } from './run-in-headings';
 
 /** Physical pages, inclusive. */
 export interface PageRange {
@@ -84,7 +85,7 @@ export function createSections(
     heading: draft.anchor.heading,
     parentIndex: indexesByDraft.get(draft.parent) ?? null,
     locator: formatPageLocator(pageLabels[draft.firstPage - 1], pageLabels[draft.lastPage - 1]),
-    paragraphs: draft.paragraphs,
+    paragraphs: removeRunInHeading(draft.paragraphs, draft.anchor),
   }));
 }
 

@@ -1,6 +1,6 @@
 const SENTENCE_END =
   /[.!?:…。！？：؟।۔][\s"'’”»«“›)\]）」』*†‡⁰¹²³⁴-⁹,]*$|[.!?]\s?\[[\d,–-]+\]$|[—–]["'’”»]$/;
-const LOWERCASE_START = /^[("'‘“[]?\p{Ll}/u;
+const MID_SENTENCE_START = /^(?:[("'‘“[]?\p{Ll}|\d{4}[a-z]?[),;])/u;
 const BULLET = /^(?:[•◦▪▫■□●○◆◇‣⁃∙▶►➢➤✓✔・\uf000-\uf0ff]|[*·] )/;
 const ENUMERATOR = /^(?:[-–—] |\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})[.)] |\[\w{1,12}\] |[⁰¹²³⁴-⁹]+ ?\p{Lu}|[①-⑳])/u;
 const CAPTION_LABEL =
@@ -23,8 +23,9 @@ export function endsWithLeader(text: string): boolean {
   return LEADER_END.test(text.slice(-TAIL_LENGTH));
 }
 
-export function startsLowercase(text: string): boolean {
-  return LOWERCASE_START.test(text);
+/** Whether the line starts in lowercase or with the year of a citation. It is false for a script without case. */
+export function startsMidSentence(text: string): boolean {
+  return MID_SENTENCE_START.test(text);
 }
 
 export function startsWithBullet(text: string): boolean {
@@ -39,4 +40,8 @@ export function startsWithEnumerator(text: string): boolean {
 /** "Figure 2. Map" is a caption, and "Figure 2 shows" is not. */
 export function startsWithCaptionLabel(text: string): boolean {
   return CAPTION_LABEL.test(text.slice(0, TAIL_LENGTH * 2).replace(/^\p{L}+/u, (word) => word.toLowerCase()));
+}
+
+export function isSentenceBoundary(line: string, nextLine: string): boolean {
+  return endsSentence(line) && !startsMidSentence(nextLine);
 }

@@ -4,7 +4,7 @@ import type { Column, Row } from './layout';
 import { LINE_STYLE } from './pdf-content';
 import { isUnspacedScript } from './scripts';
 import { addToGroup, getMedian, getQuantile } from './statistics';
-import { endsSentence } from './text-patterns';
+import { endsSentence, isSentenceBoundary } from './text-patterns';
 
 /** How one document sets its text. Lengths are in points unless stated otherwise. */
 export interface Typography {
@@ -19,13 +19,15 @@ export interface Typography {
   hasParagraphSpacing: boolean;
   /** Whether wrapped lines reach the right margin exactly. */
   isJustified: boolean;
+  /** Whether a full line that ends a sentence is more often inside a paragraph than its last line. */
+  continuesAfterFullSentence: boolean;
 }
 
 // Lengths are in ems.
 export const MIN_INDENT = 0.6;
 const MAX_FIRST_LINE_INDENT = 6;
 const SPACE_WIDTH = 0.3;
-const JUSTIFIED_TOLERANCE = 0.35;
+const JUSTIFIED_TOLERANCE = 0.55;
 const MAX_LINE_PITCH = 3;
 const DEFAULT_LINE_PITCH = 1.2;
 // A line this close to the margin without a sentence end is a wrapped line for certain.
@@ -46,6 +48,7 @@ export async function measureTypography(
 ): Promise<Typography> {
   const pitchesBySize = new Map<number, number[]>();
   const paragraphStarts: { pitch: number; indent: number }[] = [];
+  const fullSentenceEnds: { pitch: number; isFlush: boolean }[] = [];
   let wrappedCount = 0;
   let justifiedCount = 0;
   for (const { rows, left, right } of columns) {
@@ -57,7 +60,13 @@ export async function measureTypography(
       const pitch = row.baseline - previous.baseline;
       if (!isSameSize(previous.fontSize, em) || !isProseRow(previous) || !isProseRow(row)) continue;
       const shortfall = right - previous.right;
-      if (shortfall <= MAX_WRAPPED_SHORTFALL_RATIO * (right - left)) {
+      if (
+        isSameSize(em, bodyFontSize) &&
+        !hasRoomFor(row, previous, right) &&
+        isSentenceBoundary(previous.text, row.text)
+      ) {
+        fullSentenceEnds.push({ pitch, isFlush: !missesMargin(previous, right) });
+      } else if (shortfall <= MAX_WRAPPED_SHORTFALL_RATIO * (right - left)) {
         if (pitch > MAX_LINE_PITCH * em || endsSentence(previous.text)) continue;
         addToGroup(pitchesBySize, Math.round(em), pitch);
         wrappedCount++;
@@ -83,6 +92,9 @@ export async function measureTypography(
     .map(({ indent }) => indent)
     .filter((indent) => indent >= MIN_INDENT && indent <= MAX_FIRST_LINE_INDENT);
   const spacedCount = paragraphStarts.filter(({ pitch }) => pitch > maxPitchRatio * bodyPitch).length;
+  const isJustified = justifiedCount > MIN_JUSTIFIED_SHARE * wrappedCount;
+  const ambiguousEnds = fullSentenceEnds.filter(({ isFlush }) => isFlush || !isJustified);
+  const unspacedCount = ambiguousEnds.filter(({ pitch }) => pitch <= maxPitchRatio * bodyPitch).length;
   return {
     bodyFontSize,
     linePitches,
@@ -90,7 +102,8 @@ export async function measureTypography(
     firstLineIndent:
       indents.length > MIN_INDENTED_SHARE * paragraphStarts.length ? (getMedian(indents) ?? 0) : 0,
     hasParagraphSpacing: spacedCount > MIN_SPACED_SHARE * paragraphStarts.length,
-    isJustified: justifiedCount > MIN_JUSTIFIED_SHARE * wrappedCount,
+    isJustified,
+    continuesAfterFullSentence: 2 * unspacedCount > ambiguousEnds.length,
   };
 }
 
@@ -112,5 +125,5 @@ export function hasRoomFor(row: Row, previous: Row, rightMargin: number): boolea
 
 /** Whether a row that ends at `right` is too short to be a wrapped line of justified text. */
 export function missesMargin(row: Row, rightMargin: number): boolean {
-  return rightMargin - row.right > (1 + JUSTIFIED_TOLERANCE) * row.fontSize;
+  return rightMargin - row.right > JUSTIFIED_TOLERANCE * row.fontSize;
 }

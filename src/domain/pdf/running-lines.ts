@@ -1,0 +1,154 @@
+import type { Checkpoint } from '../checkpoint';
+import {
+  findPageEdges,
+  getEdgeDepth,
+  getPageNumberOffset,
+  getRecurrenceKey,
+  isInTopHalf,
+  type EdgeRow,
+  type PageEdges,
+} from './edge-rows';
+import { isLargerSize, isSameSize } from './font-sizes';
+import type { PageLines, TextLine } from './layout';
+import { mapPages } from './map-pages';
+import { endsSentence } from './text-patterns';
+
+/** An edge row, compared with the rows at its height on nearby pages. */
+interface RowComparison {
+  peers: EdgeRow[];
+  isRecurring: boolean;
+}
+
+// Headers alternate between odd and even pages, and a blank or opening page interrupts them.
+const NEARBY_PAGE_OFFSETS = [-1, 1, -2, 2, -3, 3, -4, 4];
+// In ems. The pages of a scan shift against each other.
+const MAX_BASELINE_SHIFT = 0.9;
+// Body text also repeats by chance, but not in this share of the rows at one height.
+const MIN_RECURRING_SHARE = 0.5;
+// Larger recurring text is a heading such as "Chapter 3".
+const MAX_HEADER_SIZE_RATIO = 1.25;
+// A single letter labels a panel of a figure or a group of an index.
+const MIN_KEY_LENGTH = 2;
+// Fractions of the page. No body text is this close to the edge.
+const BLANK_MARGIN_DEPTH = 0.06;
+const SIDE_MARGIN_DEPTH = 0.12;
+const NUMBERED_NOTE = /^[⁰¹²³⁴-⁹]|^\d+\.? .*\.$/;
+
+/** Finds the headers, footers, page numbers and rotated margin text that recur on nearby pages. */
+export async function findRunningLines(
+  pages: readonly PageLines[],
+  bodyFontSize: number,
+  checkpoint: Checkpoint,
+): Promise<TextLine[][]> {
+  const edges = await mapPages(pages, checkpoint, ({ lines }) => findPageEdges(lines));
+  const sideKeys = await mapPages(pages, checkpoint, ({ sideLines }) => new Set(sideLines.map(getSideKey)));
+  const comparisons = new Map<EdgeRow, RowComparison>();
+  const nearbyRowsByPage = await mapPages(edges, checkpoint, (pageEdges, pageIndex) => {
+    const nearbyRows = getNearby(edges, pageIndex).flatMap(getAllRows);
+    for (const row of getAllRows(pageEdges)) comparisons.set(row, compareRow(row, nearbyRows, bodyFontSize));
+    return nearbyRows;
+  });
+
+  return mapPages(pages, checkpoint, (page, pageIndex) => {
+    const { top, bottom } = edges[pageIndex];
+    const marginRows = [...selectMarginRows(top, comparisons), ...selectMarginRows(bottom, comparisons)];
+    const nearbySideKeys = getNearby(sideKeys, pageIndex);
+    const isRunningSideLine = (line: TextLine): boolean =>
+      nearbySideKeys.some((keys) => keys.has(getSideKey(line))) && isInSideMargin(line, page);
+    return [
+      ...marginRows.flatMap((row) => row.lines),
+      ...[...top, ...bottom].flatMap((row) => findNumbersInSequence(row, comparisons.get(row)?.peers ?? [])),
+      ...[top[0], bottom[0]]
+        .filter((row) => row && isLonePageNumber(row, nearbyRowsByPage[pageIndex]))
+        .map((row) => row.lines[0]),
+      ...page.sideLines.filter(isRunningSideLine),
+    ];
+  });
+}
+
+function getNearby<Item>(itemsByPage: readonly Item[], pageIndex: number): Item[] {
+  return NEARBY_PAGE_OFFSETS.map((offset) => itemsByPage[pageIndex + offset]).filter(
+    (item) => item !== undefined,
+  );
+}
+
+function getAllRows({ top, bottom }: PageEdges): EdgeRow[] {
+  return top.concat(bottom);
+}
+
+function compareRow(row: EdgeRow, nearbyRows: readonly EdgeRow[], bodyFontSize: number): RowComparison {
+  const [line] = row.lines;
+  const peers = nearbyRows.filter(
+    ({ lines: [other] }) =>
+      Math.abs(line.baseline - other.baseline) <=
+      MAX_BASELINE_SHIFT * Math.min(line.fontSize, other.fontSize),
+  );
+  const isHeading = line.fontSize > MAX_HEADER_SIZE_RATIO * bodyFontSize;
+  const isSentence =
+    row.lines.length === 1 && endsSentence(line.text) && !isLargerSize(bodyFontSize, line.fontSize);
+  if ((isHeading || isSentence) && row.numberLines.length === 0) return { peers, isRecurring: false };
+  // Footnotes such as "12 Ibid." and "13 Ibid." differ only in their numbers.
+  const hasKey = row.key.length >= MIN_KEY_LENGTH && !NUMBERED_NOTE.test(line.text);
+  return {
+    peers,
+    isRecurring: peers.some((peer) => (hasKey && peer.key === row.key) || hasNumberInSequence(row, peer)),
+  };
+}
+
+function hasNumberInSequence(row: EdgeRow, peer: EdgeRow): boolean {
+  return row.pageNumberOffsets.some((offset) => peer.pageNumberOffsets.includes(offset));
+}
+
+/** Returns the rows from the edge inward that recur, up to the white space that separates them from the body. */
+function selectMarginRows(
+  rows: readonly EdgeRow[],
+  comparisons: ReadonlyMap<EdgeRow, RowComparison>,
+): EdgeRow[] {
+  const bodyIndex = rows.findIndex((row) => !isMarginRow(row, comparisons));
+  const marginRows = bodyIndex === -1 ? rows : rows.slice(0, bodyIndex);
+  // The heading of a table that spans pages recurs too, but it touches the rows below it.
+  return marginRows.slice(0, marginRows.findLastIndex((row) => row.isDetached) + 1);
+}
+
+function isMarginRow(row: EdgeRow, comparisons: ReadonlyMap<EdgeRow, RowComparison>): boolean {
+  const { peers = [], isRecurring } = comparisons.get(row) ?? {};
+  const recurringPeers = peers.filter((peer) => comparisons.get(peer)?.isRecurring);
+  if (isRecurring) return recurringPeers.length >= MIN_RECURRING_SHARE * peers.length;
+  // The header of a one-page section appears once, at the height and in the type of the other headers.
+  const similarPeers = recurringPeers.filter(
+    (peer) => peer.isDetached && peer.key !== '' && isSameSize(peer.lines[0].fontSize, row.lines[0].fontSize),
+  );
+  return row.isDetached && similarPeers.length > Math.max(1, MIN_RECURRING_SHARE * peers.length);
+}
+
+/** A page number can stand beside the first line of the body, or above a notice that only one page has. */
+function findNumbersInSequence(row: EdgeRow, peers: readonly EdgeRow[]): TextLine[] {
+  return row.numberLines.filter((line) => {
+    const isInSequence = (other: TextLine): boolean =>
+      getPageNumberOffset(other) === getPageNumberOffset(line);
+    return peers.filter((peer) => peer.numberLines.some(isInSequence)).length >= 2;
+  });
+}
+
+/** A chapter's first page often has its number at the foot, where no nearby page has one. */
+function isLonePageNumber(row: EdgeRow, nearbyRows: readonly EdgeRow[]): boolean {
+  const [line] = row.lines;
+  if (row.lines.length > 1 || row.numberLines.length === 0 || !row.isDetached) return false;
+  if (getEdgeDepth(line) < BLANK_MARGIN_DEPTH) return true;
+  return (
+    !isInTopHalf(line) &&
+    (getPageNumberOffset(line) === 0 || nearbyRows.some((other) => hasNumberInSequence(row, other)))
+  );
+}
+
+function getSideKey(line: TextLine): string {
+  return `${Math.round(line.baseline / line.fontSize)} ${getRecurrenceKey(line.text)}`;
+}
+
+/** Rotated text between the body's margins is an axis label or a column heading. */
+function isInSideMargin(line: TextLine, { page, lines }: PageLines): boolean {
+  const runsUpward = ((line.direction - page.direction) & 3) === 1;
+  const x = runsUpward !== page.isMirrored ? line.baseline : page.width - line.baseline;
+  const isNearEdge = Math.min(x, page.width - x) < SIDE_MARGIN_DEPTH * page.width;
+  return isNearEdge || lines.every(({ left }) => left > x) || lines.every(({ right }) => right < x);
+}
