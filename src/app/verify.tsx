@@ -1,6 +1,1 @@
-import type { ReactElement } from 'react';
-import { VerifyScreen } from '../screens/verify/VerifyScreen';
-
-export default function VerifyRoute(): ReactElement {
-  return <VerifyScreen />;
-}
+export { VerifyScreen as default } from '../screens/verify/VerifyScreen';

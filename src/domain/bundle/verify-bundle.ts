@@ -115,10 +115,7 @@ export function isInvalidBundleError(error: unknown): boolean {
 }
 
 /** Returns the top-level members. The elements of `chunks` go to the collector, which leaves it empty. */
-async function readMembers(
-  reader: JsonStreamReader,
-  chunks: ChunkCollector,
-): Promise<Record<string, unknown>> {
+async function readMembers(reader: JsonStreamReader, chunks: ChunkCollector): Promise<Map<string, unknown>> {
   const members = new Map<string, unknown>();
   await reader.readObject(async (key) => {
     if (key === 'chunks' && (await reader.peekCharacter()) === '[') {
@@ -131,11 +128,16 @@ async function readMembers(
   if ((await reader.peekCharacter()) !== null) {
     throw new AppError('bundle-syntax', 'Text follows the top-level object');
   }
-  return Object.fromEntries(members);
+  return members;
 }
 
-function validateMembers(members: Record<string, unknown>): Pick<VerifiedBundle, 'header' | 'signature'> {
-  const { chunks, signature, ...header } = members;
+function validateMembers(
+  members: ReadonlyMap<string, unknown>,
+): Pick<VerifiedBundle, 'header' | 'signature'> {
+  const chunks = members.get('chunks');
+  const signature = members.get('signature');
+  // Babel's rest syntax would drop a member named __proto__, which would then be neither rejected nor signed.
+  const header = Object.fromEntries([...members].filter(([key]) => key !== 'chunks' && key !== 'signature'));
   if (typeof header.format !== 'string') {
     throw new AppError('bundle-unrecognized', 'The JSON object has no format string');
   }

@@ -3,7 +3,8 @@ import ShieldX from 'lucide-react-native/icons/shield-x';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { isInvalidBundleError } from '../../domain/bundle/verify-bundle';
-import { getErrorMessage } from '../../domain/errors/error-messages';
+import { hasErrorCode } from '../../domain/errors/app-error';
+import { getErrorMessage, type ErrorCode } from '../../domain/errors/error-messages';
 import type { ExternalFile } from '../../platform/external-files';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
@@ -17,6 +18,16 @@ import { JobFooter } from '../export/JobFooter';
 import { useAppMutation } from '../shared/use-app-mutation';
 import { useJob } from '../shared/use-job';
 import { BundleDetails } from './BundleDetails';
+
+// The messages of these errors locate the field, which the bundle's author needs in order to fix it.
+const FIELD_ERROR_CODES: ErrorCode[] = [
+  'bundle-unknown-format',
+  'bundle-duplicate-field',
+  'bundle-extra-field',
+  'bundle-missing-field',
+  'bundle-invalid-field',
+  'bundle-invalid-embedding',
+];
 
 export function VerifyScreen(): ReactElement {
   const [fileName, setFileName] = useState('');
@@ -69,22 +80,21 @@ export function VerifyScreen(): ReactElement {
 }
 
 function Failure({ error, fileName }: { error: Error; fileName: string }): ReactElement {
-  const isInvalid = isInvalidBundleError(error);
   return (
     <>
       <EmptyState
         icon={ShieldX}
         tone="danger"
-        title={isInvalid ? 'Not valid' : 'Could not be checked'}
+        title={isInvalidBundleError(error) ? 'Not valid' : 'Could not be checked'}
         message={getErrorMessage(error)}
       />
       <Card style={styles.details}>
         <Text preset="secondary" isStrong numberOfLines={3}>
           {fileName}
         </Text>
-        {isInvalid && (
+        {FIELD_ERROR_CODES.some((code) => hasErrorCode(error, code)) && (
           <Text selectable preset="caption" color="textSecondary">
-            {`For its author: ${error.message}`}
+            {`${error.message}`}
           </Text>
         )}
       </Card>
