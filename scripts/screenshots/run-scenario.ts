@@ -11,7 +11,7 @@ const SETTLE_DELAY_MS = 450;
 function createCapture({ page, problems }: AppDriver, outputDirectory: string): Capture {
   async function saveScreenshot(fileName: string): Promise<void> {
     await page.waitForTimeout(SETTLE_DELAY_MS);
-    await page.screenshot({ path: path.join(outputDirectory, `${fileName}.png`) });
+    await page.screenshot({ path: path.join(outputDirectory, `${fileName}.png`), animations: 'disabled' });
   }
 
   return async (stateName, { isMainScreen = false } = {}) => {

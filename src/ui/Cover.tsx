@@ -16,10 +16,16 @@ interface CoverProps {
   width: number;
 }
 
+/** Returns the font size as a fraction of the cover's width, reduced so that a long word fits on one line. */
+function getTitleSizeRatio(title: string): number {
+  const longestWordLength = Math.max(...title.split(/\s/).map((word) => word.length));
+  return Math.max(0.095, Math.min(0.145, 1.25 / longestWordLength));
+}
+
 /** A book cover: the image where there is one, otherwise generated from the title. Decorative. */
 export function Cover({ title, hash, imageUri, width }: CoverProps): ReactElement {
   const backgroundColor = COVER_COLORS[Number.parseInt(hash.slice(0, 8), 16) % COVER_COLORS.length];
-  const fontSize = width * 0.145;
+  const fontSize = width * getTitleSizeRatio(title);
   const borderRadius = Math.min(6, width * 0.1);
   return (
     <View

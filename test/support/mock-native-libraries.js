@@ -16,3 +16,6 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => {
     measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 100 }),
   };
 });
+
+// PDFium decodes UTF-16, which Expo's TextDecoder lacks. On a phone it runs in the WebView, which has its own.
+globalThis.TextDecoder = require('node:util').TextDecoder;

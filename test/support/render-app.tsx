@@ -12,6 +12,8 @@ configure({ asyncUtilTimeout: 20_000 });
  */
 export async function renderApp(context, url = '/') {
   process.env.EXPO_ROUTER_IMPORT_MODE = 'sync';
+  // With real timers, jobs and lists update between a test's steps, outside any act() call.
+  globalThis.IS_REACT_ACT_ENVIRONMENT = false;
   render(
     <PlatformProviders>
       <AppContextProvider context={context}>
