@@ -1,7 +1,12 @@
 import { LINE_STYLE, type PdfLine } from '../../src/domain/pdf/pdf-content';
 import type { Glyph, TextRun } from './glyph';
-import { getLineText } from './line-text';
-import { getBidirectionalText, sortVisually } from './right-to-left';
+import { getLineText, type LineText } from './line-text';
+import {
+  getBidirectionalText,
+  isRightToLeftPage,
+  moveLeadingPunctuation,
+  sortVisually,
+} from './right-to-left';
 
 // Lengths are in ems. Superscripts and subscripts shift by less than this; the next line by at least 1.
 const MAX_BASELINE_SHIFT = 0.6;
@@ -16,9 +21,10 @@ const MIN_STYLE_SHARE = 0.9;
 /** Groups consecutive glyphs that share a baseline into lines, split at wide gaps. */
 export function groupLines(glyphs: Glyph[]): PdfLine[] {
   const lines: PdfLine[] = [];
+  const isRightToLeft = isRightToLeftPage(glyphs);
   for (const row of splitAtBaselineChanges(glyphs)) {
     const orderedRow = row.some((glyph) => glyph.isRightToLeft) ? sortVisually(row) : row;
-    for (const lineGlyphs of splitAtGaps(orderedRow)) lines.push(createLine(lineGlyphs));
+    for (const lineGlyphs of splitAtGaps(orderedRow)) lines.push(createLine(lineGlyphs, isRightToLeft));
   }
   return lines;
 }
@@ -79,19 +85,23 @@ function splitAtGaps(row: Glyph[]): Glyph[][] {
   return parts;
 }
 
-function createLine(glyphs: Glyph[]): PdfLine {
+function readText(glyphs: Glyph[], mainRun: TextRun, isOnRightToLeftPage: boolean): LineText {
+  if (glyphs.some((glyph) => glyph.isRightToLeft)) return getBidirectionalText(glyphs, isOnRightToLeftPage);
+  const lineText = getLineText(glyphs, mainRun);
+  const isCode = (mainRun.font.style & LINE_STYLE.monospace) !== 0;
+  return isOnRightToLeftPage && !isCode ? moveLeadingPunctuation(lineText) : lineText;
+}
+
+function createLine(glyphs: Glyph[], isOnRightToLeftPage: boolean): PdfLine {
   let left = Infinity;
   let right = -Infinity;
-  let hasRightToLeftGlyph = false;
+
   for (const glyph of glyphs) {
     if (glyph.left < left) left = glyph.left;
     if (glyph.right > right) right = glyph.right;
-    if (glyph.isRightToLeft) hasRightToLeftGlyph = true;
   }
   const mainRun = findMainRun(glyphs);
-  const { text, firstWordWidth } = hasRightToLeftGlyph
-    ? getBidirectionalText(glyphs)
-    : getLineText(glyphs, mainRun);
+  const { text, firstWordWidth } = readText(glyphs, mainRun, isOnRightToLeftPage);
   return [
     text,
     roundLength(left),

@@ -112,11 +112,10 @@ function isWhiteSpace(code: number): boolean {
 
 function isRightToLeftLetter(code: number): boolean {
   if (code < 0x590) return false;
-  const isArabicDigit = (code >= 0x660 && code <= 0x66c) || (code >= 0x6f0 && code <= 0x6f9);
+  // The Arabic comma and digits take their direction from their neighbors.
+  const isWeak = code === 0x60c || (code >= 0x660 && code <= 0x66c) || (code >= 0x6f0 && code <= 0x6f9);
   return (
-    (code <= 0x8ff && !isArabicDigit) ||
-    (code >= 0xfb1d && code <= 0xfdff) ||
-    (code >= 0xfe70 && code <= 0xfefc)
+    (code <= 0x8ff && !isWeak) || (code >= 0xfb1d && code <= 0xfdff) || (code >= 0xfe70 && code <= 0xfefc)
   );
 }
 

@@ -11,8 +11,23 @@ interface Token {
 const MIN_UNREPORTED_SPACE_WIDTH = 0.3;
 const MIN_REPORTED_SPACE_WIDTH = 0.1;
 const MIN_UNDRAWN_SPACE_WIDTH = 0.45;
+// Latin terms and code are common in right-to-left prose, and the converse is rare.
+const MIN_RIGHT_TO_LEFT_SHARE = 0.25;
 const OPENING_BRACKETS = '([{«';
 const CLOSING_BRACKETS = ')]}»';
+
+/** Whether the paragraphs of the page run from right to left. */
+export function isRightToLeftPage(glyphs: Glyph[]): boolean {
+  return (
+    glyphs.reduce((count, glyph) => count + (glyph.isRightToLeft ? 1 : 0), 0) >
+    MIN_RIGHT_TO_LEFT_SHARE * glyphs.length
+  );
+}
+
+/** In a right-to-left paragraph, the punctuation that ends a line of Latin text is drawn at its left. */
+export function moveLeadingPunctuation({ text, firstWordWidth }: LineText): LineText {
+  return { text: text.replace(/^([.,:;!?])(\p{L}.*[^.,:;!?])$/u, '$2$1'), firstWordWidth };
+}
 
 /**
  * Sorts a row from left to right, since PDFium's order of mixed-direction text is neither visual nor logical.
@@ -44,14 +59,11 @@ function isSameWord(word: Glyph, glyph: Glyph): boolean {
 }
 
 /** Converts glyphs in visual order, of which some are right-to-left, to text in logical order. */
-export function getBidirectionalText(glyphs: Glyph[]): LineText {
+export function getBidirectionalText(glyphs: Glyph[], isOnRightToLeftPage: boolean): LineText {
   const tokens = createTokens(glyphs);
   const countLetters = (type: Token['type']): number =>
     tokens.reduce((count, token) => count + (token.type === type ? token.text.length : 0), 0);
-  const startsRightToLeft = tokens.findLast(({ type }) => type === 'R' || type === 'L')?.type === 'R';
-  const endsRightToLeft = tokens.find(({ type }) => type === 'R' || type === 'L')?.type === 'R';
-  // Latin terms are common in right-to-left prose, and the converse is rare.
-  const isRightToLeft = (startsRightToLeft && endsRightToLeft) || 3 * countLetters('R') >= countLetters('L');
+  const isRightToLeft = isOnRightToLeftPage || countLetters('R') >= countLetters('L');
   const orderedTokens = isRightToLeft ? reverseRuns(tokens.reverse(), 'L') : reverseRuns(tokens, 'R');
   const text = orientBrackets(orderedTokens.map((token) => token.text).join(''));
   const lineWidth = glyphs[glyphs.length - 1].right - glyphs[0].left;

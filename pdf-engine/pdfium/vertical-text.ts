@@ -63,7 +63,7 @@ function groupSideBySide(glyphs: Glyph[]): Glyph[][] {
     const isBeside =
       previous?.run.direction === glyph.run.direction &&
       Math.abs(glyph.middle - previous.middle) < em / 4 &&
-      Math.abs(glyph.left - previous.right) < em;
+      Math.abs(glyph.left - previous.right) < MAX_CENTER_SHIFT * em;
     if (isBeside) groups[groups.length - 1].push(glyph);
     else groups.push([glyph]);
   });

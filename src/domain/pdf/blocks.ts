@@ -1,9 +1,10 @@
 import type { Checkpoint } from '../checkpoint';
 import type { Block, BlockKind, Column, PageLines, Row } from './layout';
-import { classifyBreak, isMonospace } from './row-breaks';
+import { classifyBreak } from './row-breaks';
+import { isMonospace } from './row-measures';
 import { createRows } from './rows';
 import { addToGroup } from './statistics';
-import { startsWithCaptionLabel } from './text-patterns';
+import { startsWithCaptionLabel, startsWithNoteMarker } from './text-patterns';
 import type { Typography } from './typography';
 
 /**
@@ -66,7 +67,7 @@ function splitColumn(
 }
 
 function getBlockKind(firstRow: Row): BlockKind {
-  if (isMonospace(firstRow)) return 'code';
+  if (isMonospace(firstRow) && !startsWithNoteMarker(firstRow.text)) return 'code';
   if (startsWithCaptionLabel(firstRow.text)) return 'caption';
   return firstRow.cellCount > 1 ? 'table' : 'text';
 }

@@ -1,7 +1,7 @@
 import type { Checkpoint } from '../checkpoint';
 import { isLargerSize, isSameSize } from './font-sizes';
-import type { Block, BlockChain, Row } from './layout';
-import { endsEarly, isBold } from './row-breaks';
+import type { Block, BlockChain } from './layout';
+import { endsEarly, getFilledFraction, getLastRow, isBold, isWide } from './row-measures';
 import {
   endsSentence,
   endsWithHyphenatedWord,
@@ -12,13 +12,26 @@ import {
 } from './text-patterns';
 import { getLinePitch, MIN_INDENT, type Typography } from './typography';
 
-// Tables and plates can fill several pages in the middle of a sentence.
+/** What a later block is to a paragraph that may be unfinished. */
+type Relation = 'continuation' | 'interruption' | 'end';
+
+/** The search for the continuation of one block. */
+interface Search {
+  block: Block;
+  isMidSentence: boolean;
+  typography: Typography;
+  /** The last block that the search passed over. */
+  skippedBlock: Block | undefined;
+  hasSkippedCaption: boolean;
+}
+
+// Tables and plates can fill several pages in the middle of a sentence. A footnote continues on the next page.
 const MAX_SKIPPED_PAGE_COUNT = 8;
 const MAX_SKIPPED_BLOCK_COUNT = 1000;
 // In line pitches. A picture without a caption leaves at least this gap.
 const MIN_FIGURE_GAP = 3.5;
-// In ems. Narrower text is a table cell or a label in a figure.
-const MIN_PROSE_WIDTH = 10;
+// A sentence that runs on from a shorter row than this leads into a display, not into another column.
+const MIN_RUN_ON_FILL = 0.55;
 
 /**
  * Links each block to the block that continues its paragraph in another column, on another page or below a
@@ -46,14 +59,6 @@ export async function chainBlocks(
   return chains;
 }
 
-function getLastRow({ rows }: Block): Row {
-  return rows[rows.length - 1];
-}
-
-function isWide(row: Row): boolean {
-  return row.right - row.left >= MIN_PROSE_WIDTH * row.fontSize;
-}
-
 function findContinuation(
   blocks: readonly Block[],
   index: number,
@@ -62,84 +67,117 @@ function findContinuation(
 ): Block | undefined {
   const block = blocks[index];
   const lastRow = getLastRow(block);
-  if (block.kind !== 'text' || !isWide(lastRow) || endsWithLeader(lastRow.text)) return undefined;
-  const fontSize = Math.max(lastRow.fontSize, block.rows[0].fontSize);
-  const isMidSentence = !endsSentence(lastRow.text);
-  const isBody = isSameSize(fontSize, typography.bodyFontSize);
-  // Small print that is followed by other text is a footnote, which continues only on the next page.
+  if (block.kind !== 'text' || !isWide(lastRow) || getFilledFraction(lastRow, block.column) < MIN_RUN_ON_FILL)
+    return undefined;
+  const isBody = isSameSize(getFontSize(block), typography.bodyFontSize);
   const lastPage = lastRow.page.number + (isBody ? MAX_SKIPPED_PAGE_COUNT : 1);
-  let hasSkippedText = false;
+  const endIndex = Math.min(blocks.length, index + MAX_SKIPPED_BLOCK_COUNT);
+  const search: Search = {
+    block,
+    isMidSentence: !endsSentence(lastRow.text),
+    typography,
+    skippedBlock: undefined,
+    hasSkippedCaption: false,
+  };
 
-  for (
-    let nextIndex = index + 1;
-    nextIndex < Math.min(blocks.length, index + MAX_SKIPPED_BLOCK_COUNT);
-    nextIndex++
-  ) {
+  for (let nextIndex = index + 1; nextIndex < endIndex; nextIndex++) {
     const candidate = blocks[nextIndex];
-    const firstRow = candidate.rows[0];
-    if (firstRow.page.number > lastPage || sectionStarts.has(candidate)) return undefined;
+    if (candidate.column.page.number > lastPage || sectionStarts.has(candidate)) return undefined;
     if (candidate.kind === 'side') continue;
-    const isInSameFont =
-      isSameSize(firstRow.fontSize, fontSize) || isSameSize(getLastRow(candidate).fontSize, fontSize);
-    const runsOn = isMidSentence && startsMidSentence(firstRow.text);
-
-    const isAdjacent = nextIndex === index + 1;
-    if (candidate.kind === 'code' && isAdjacent && candidate.column === block.column) return undefined;
-    if (isInSameFont && (candidate.kind === 'text' || candidate.kind === 'code')) {
-      const isInSameColumn = candidate.column === block.column;
-      if (isInSameColumn && !isInterrupted(block, candidate, isAdjacent, typography)) return undefined;
-      if (
-        !isMidSentence ||
-        isProse(candidate) ||
-        (runsOn && !hasSkippedText && candidate.rows.length === 1 && candidate.column.rows.some(isWide))
-      ) {
-        const isPlausible = runsOn || !(hasSkippedText || isInSameColumn);
-        return isPlausible && isContinuation(block, candidate, typography) ? candidate : undefined;
-      }
-      hasSkippedText = true;
-    } else if (candidate.kind === 'code' && candidate.rowIndex === 0 && !isMidSentence) {
-      return undefined;
-    } else if (isLargerSize(firstRow.fontSize, fontSize)) {
-      if (!isMidSentence) return undefined;
-      hasSkippedText = true;
-    }
+    const relation = classifyCandidate(search, candidate);
+    if (relation !== 'interruption') return relation === 'continuation' ? candidate : undefined;
+    search.skippedBlock = candidate;
+    search.hasSkippedCaption ||= candidate.kind === 'caption';
   }
   return undefined;
 }
 
-/** Tells running text from the labels of a figure and the cells of a table. */
-function isProse(block: Block): boolean {
+/** A row that is mostly inline code can be smaller than its paragraph. */
+function getFontSize(block: Block): number {
+  return Math.max(block.rows[0].fontSize, getLastRow(block).fontSize);
+}
+
+function classifyCandidate(search: Search, candidate: Block): Relation {
+  const { block, isMidSentence, skippedBlock, typography } = search;
+  const fontSize = getFontSize(block);
+  const isInSameColumn = candidate.column === block.column;
+  if (
+    candidate.kind === 'code' &&
+    ((isInSameColumn && !skippedBlock) || (candidate.rowIndex === 0 && !isMidSentence))
+  )
+    return 'end';
+  // Larger type is a heading, unless the sentence is unfinished: then it is a pull quote or part of a figure.
+  if (isLargerSize(getFontSize(candidate), fontSize)) return isMidSentence ? 'interruption' : 'end';
+  if (
+    !isSameSize(getFontSize(candidate), fontSize) ||
+    candidate.kind === 'caption' ||
+    candidate.kind === 'table'
+  )
+    return 'interruption';
+  if (isInSameColumn && !skippedBlock && !hasFigureGap(block, candidate, typography)) return 'end';
+  if (isMidSentence && !isProse(candidate, search)) return 'interruption';
+  if (mayFollowInterruption(search, candidate) && isContinuation(block, candidate, typography))
+    return 'continuation';
+  // The note under a table is prose too.
+  return isMidSentence && skippedBlock?.kind === 'table' && search.hasSkippedCaption ? 'interruption' : 'end';
+}
+
+function hasFigureGap(block: Block, candidate: Block, typography: Typography): boolean {
+  const lastRow = getLastRow(block);
   return (
-    endsSentence(getLastRow(block).text) ||
-    (block.rows.length > 1 && isWide(block.rows[0])) ||
-    block.kind === 'code'
+    candidate.rows[0].baseline - lastRow.baseline >=
+    MIN_FIGURE_GAP * getLinePitch(typography, lastRow.fontSize)
   );
 }
 
-function isInterrupted(block: Block, candidate: Block, isAdjacent: boolean, typography: Typography): boolean {
-  const lastRow = getLastRow(block);
-  const gap = candidate.rows[0].baseline - lastRow.baseline;
-  return !isAdjacent || gap >= MIN_FIGURE_GAP * getLinePitch(typography, lastRow.fontSize);
+/** Tells running text from the labels of a figure and the cells of a table. */
+function isProse(candidate: Block, { skippedBlock }: Search): boolean {
+  const { rows, column, kind } = candidate;
+  const lastText = getLastRow(candidate).text;
+  if (kind === 'code' || (isWide(rows[0]) && (rows.length > 1 || endsSentence(lastText)))) return true;
+  const isParagraphEnd =
+    startsMidSentence(rows[0].text) &&
+    !startsWithEnumerator(rows[0].text) &&
+    rows[0].left - column.left < 3 * rows[0].fontSize &&
+    column.rows.some(isWide);
+  return endsSentence(lastText) ? isParagraphEnd || !lastText.endsWith(':') : isParagraphEnd && !skippedBlock;
+}
+
+/** A block that can start a sentence continues a paragraph only if no heading or display lies between them. */
+function mayFollowInterruption(
+  { block, isMidSentence, skippedBlock, hasSkippedCaption }: Search,
+  candidate: Block,
+): boolean {
+  if (isMidSentence && startsMidSentence(candidate.rows[0].text)) return true;
+  if (candidate.column === block.column && !(hasSkippedCaption && isMidSentence)) return false;
+  return (
+    skippedBlock?.kind !== 'text' ||
+    (isLargerSize(getFontSize(block), getFontSize(skippedBlock)) && !isBold(skippedBlock.rows[0])) ||
+    (hasSkippedCaption && isMidSentence && skippedBlock.column !== candidate.column)
+  );
 }
 
 function isContinuation(block: Block, candidate: Block, typography: Typography): boolean {
   const lastRow = getLastRow(block);
   const firstRow = candidate.rows[0];
   const isMidSentence = !endsSentence(lastRow.text);
-  const isLowercase = startsMidSentence(firstRow.text);
-  if (startsWithBullet(firstRow.text)) return false;
-  if (endsWithHyphenatedWord(lastRow.text) && isLowercase) return true;
-
-  const isNearlyFull = lastRow.right - block.column.left >= 0.55 * (block.column.right - block.column.left);
-  const isShort = endsEarly(block, { ...firstRow, right: -Infinity }, typography);
-  if (isShort) return isMidSentence && isLowercase && isNearlyFull && candidate.kind === 'text';
+  const runsOn = startsMidSentence(firstRow.text);
+  if (startsWithBullet(firstRow.text) || endsWithLeader(lastRow.text)) return false;
+  if (runsOn && endsWithHyphenatedWord(lastRow.text)) return true;
+  if (endsEarly(block, { ...firstRow, right: -Infinity }, typography))
+    return isMidSentence && runsOn && candidate.kind === 'text';
   if (startsWithEnumerator(firstRow.text) && (!isMidSentence || startsWithEnumerator(block.rows[0].text)))
     return false;
-  if (isLowercase && candidate.kind === 'text') return true;
-  if (candidate.kind === 'code' && !(isMidSentence && candidate.rows.length === 1)) return false;
+  if (candidate.kind === 'code')
+    return isMidSentence && candidate.rows.length === 1 && !isIndentedDifferently(block, candidate);
+  if (runsOn && isMidSentence) return true;
   if (isBold(firstRow) !== isBold(lastRow) && (!isMidSentence || candidate.rows.length === 1)) return false;
   if (isIndentedDifferently(block, candidate)) return false;
-  return isMidSentence || continuesAfterSentence(block, typography);
+  if (isMidSentence || runsOn) return true;
+  // A full line and a full stop: only the document's conventions can tell.
+  return (
+    !lastRow.text.endsWith(':') && (typography.firstLineIndent > 0 || typography.continuesAfterFullSentence)
+  );
 }
 
 /** Whether the candidate's first row starts at another offset than a further row of `block` would. */
@@ -154,12 +192,4 @@ function isIndentedDifferently(block: Block, candidate: Block): boolean {
     Math.abs(offset - (lastRow.left - block.column.left)) >= tolerance &&
     Math.abs(firstRow.left - lastRow.left) >= tolerance
   );
-}
-
-/** A column ends with a full line and a full stop. Only an indent convention or justification can tell. */
-function continuesAfterSentence(block: Block, typography: Typography): boolean {
-  const lastRow = getLastRow(block);
-  if (lastRow.text.endsWith(':')) return false;
-  if (typography.firstLineIndent > 0) return true;
-  return typography.continuesAfterFullSentence;
 }

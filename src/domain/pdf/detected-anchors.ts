@@ -1,6 +1,6 @@
 import { getNumberingDepth } from './headings';
 import type { BlockChain, SectionAnchor } from './layout';
-import { isBold } from './row-breaks';
+import { isBold } from './row-measures';
 import { addToGroup } from './statistics';
 
 export interface HeadingParagraph {

@@ -15,6 +15,7 @@ export interface EdgeRow {
   pageNumberOffsets: number[];
   /** Whether white space separates the row from the next row inward. */
   isDetached: boolean;
+  isOutermost: boolean;
 }
 
 export interface PageEdges {
@@ -26,8 +27,10 @@ export interface PageEdges {
 const MAX_EDGE_ROW_COUNT = 4;
 // As a fraction of the page height. A small page printed on large paper has its footer this far from the edge.
 const MAX_EDGE_DEPTH = 0.25;
-// In ems between baselines: more than body text usually has.
+// In ems between baselines. A pitch between the two values is the body's own if the next row repeats it.
 const MIN_DETACHED_PITCH = 1.55;
+const WIDE_PITCH = 2.2;
+const PITCH_TOLERANCE = 0.2;
 const NUMBER = /\p{Nd}+|^[ivxlc]+\b|\b[ivxlc]+$/gu;
 // OCR reads dust as punctuation.
 const SPECK = /^[^\p{L}\p{N}]{1,2}$/u;
@@ -68,15 +71,29 @@ function createEdgeRows(rowsFromEdge: TextLine[][], isTop: boolean): EdgeRow[] {
   return rowsFromEdge
     .slice(0, MAX_EDGE_ROW_COUNT)
     .filter(([line]) => getEdgeDepth(line) < MAX_EDGE_DEPTH && isInTopHalf(line) === isTop)
-    .map((lines, index) => createEdgeRow(lines, rowsFromEdge[index + 1]?.[0]));
+    .map((lines, index) =>
+      createEdgeRow(
+        lines,
+        isDetachedRow(rowsFromEdge.slice(index, index + 3).map(([line]) => line)),
+        index === 0,
+      ),
+    );
 }
 
-function createEdgeRow(lines: TextLine[], innerLine: TextLine | undefined): EdgeRow {
+/** Takes the first lines of a row and of the two rows inward of it. */
+function isDetachedRow([line, innerLine, nextInnerLine]: TextLine[]): boolean {
+  if (!innerLine) return true;
+  const pitch = Math.abs(innerLine.baseline - line.baseline);
+  const innerPitch = nextInnerLine ? Math.abs(nextInnerLine.baseline - innerLine.baseline) : 0;
+  const em = Math.min(line.fontSize, innerLine.fontSize);
+  return (
+    pitch >= WIDE_PITCH * em ||
+    (pitch >= MIN_DETACHED_PITCH * em && Math.abs(pitch - innerPitch) > PITCH_TOLERANCE * em)
+  );
+}
+
+function createEdgeRow(lines: TextLine[], isDetached: boolean, isOutermost: boolean): EdgeRow {
   const [firstLine] = lines;
-  const isDetached =
-    !innerLine ||
-    Math.abs(innerLine.baseline - firstLine.baseline) >=
-      MIN_DETACHED_PITCH * Math.min(firstLine.fontSize, innerLine.fontSize);
   const numberLines = lines.filter((line) => parsePageNumber(line.text) !== null);
   const numberTexts = numberLines.map((line) => line.text);
   const lastText = lines[lines.length - 1].text;
@@ -92,5 +109,6 @@ function createEdgeRow(lines: TextLine[], innerLine: TextLine | undefined): Edge
       .map((text) => getPageNumberOffset(firstLine, text))
       .filter((offset) => offset !== null),
     isDetached,
+    isOutermost,
   };
 }

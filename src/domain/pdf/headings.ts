@@ -1,11 +1,12 @@
 import { isLargerSize } from './font-sizes';
 import type { BlockChain } from './layout';
-import { isBold } from './row-breaks';
+import { isBold } from './row-measures';
 import { endsWithLeader, startsMidSentence, startsWithBullet } from './text-patterns';
 import type { Typography } from './typography';
 
 const MAX_HEADING_ROW_COUNT = 3;
 const MAX_HEADING_LENGTH = 160;
+const MAX_HEADING_COMMA_COUNT = 3;
 const SECTION_NUMBER = /^(?:\d{1,2}|[A-Z])(?:\.\d{1,2})+\.? \p{L}|^\d{1,2}\.? \p{Lu}/u;
 const CLAUSE_END = /[.,;。、，]$/;
 
@@ -21,6 +22,9 @@ export function isHeading(chain: BlockChain, typography: Typography): boolean {
     startsWithBullet(text) ||
     endsWithLeader(text)
   )
+    return false;
+  // A list of authors can be set like a heading.
+  if (text.split(',').length > MAX_HEADING_COMMA_COUNT + 1 || (startsMidSentence(text) && !isBold(rows[0])))
     return false;
   const isNumbered = SECTION_NUMBER.test(text);
   if (kind === 'table' && (!isNumbered || rows[0].cellCount > 2 || /\d$/.test(text))) return false;

@@ -1,4 +1,5 @@
 import type { Checkpoint } from '../checkpoint';
+import type { BodyFont } from './font-sizes';
 import type { PageLines, TextLine } from './layout';
 import { mapPages } from './map-pages';
 import { parsePageNumber } from './page-numbers';
@@ -24,10 +25,10 @@ export interface RecurringLine {
 /** Separates the running headers, footers and page numbers of each page from its body. */
 export async function separateMargins(
   pages: readonly PageLines[],
-  bodyFontSize: number,
+  bodyFont: BodyFont,
   checkpoint: Checkpoint,
 ): Promise<SeparatedPage[]> {
-  const runningLines = await findRunningLines(pages, bodyFontSize, checkpoint);
+  const runningLines = await findRunningLines(pages, bodyFont, checkpoint);
   const repeatedLines = await findRepeatedLines(pages, checkpoint);
   return mapPages(pages, checkpoint, ({ page, lines, sideLines }, pageIndex) => {
     const isMarginLine = (line: TextLine): boolean =>

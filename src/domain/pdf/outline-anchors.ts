@@ -5,7 +5,7 @@ import type { Column, Row, SectionAnchor } from './layout';
 import { getUprightX, getUprightY } from './page-geometry';
 import type { PdfOutlineEntry } from './pdf-content';
 import { getRunInHeadingLength } from './run-in-headings';
-import { isBold } from './row-breaks';
+import { isBold } from './row-measures';
 import { addToGroup } from './statistics';
 
 interface PageRows {

@@ -53,6 +53,7 @@ export function createParagraph(
 function endWrappedLine(line: string, nextLine: string, vocabulary: Vocabulary): string {
   const lastWord = line.slice(line.lastIndexOf(' ') + 1);
   if (BROKEN_URL_END.test(lastWord) && (lastWord.endsWith('-') || URL_REMAINDER.test(nextLine))) return line;
+  if (/www\.|\/./.test(lastWord) && /^[/-]\w/.test(nextLine)) return line;
   if (endsWithHyphenatedWord(line)) {
     if (CONJUNCTION.test(nextLine) && lastWord.length > 3) return `${line} `;
     return isCompoundHyphen(line, nextLine, vocabulary) ? line : line.slice(0, -1);

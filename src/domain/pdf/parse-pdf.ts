@@ -20,7 +20,6 @@ import { findOutlineAnchors } from './outline-anchors';
 import { createPageLines, isRightToLeftDocument } from './page-lines';
 import { createParagraph } from './paragraph-text';
 import type { PdfContent } from './pdf-content';
-import { findRepeatedLines } from './repeated-lines';
 import {
   createPageRangeAnchors,
   createSections,
@@ -69,7 +68,7 @@ export async function parsePdf(
   const bodyFont = await findBodyFont(rawPages, checkpoint);
   const fullPages = await mapPages(rawPages, checkpoint, (page) => normalizeFonts(page, bodyFont));
 
-  const separatedPages = await separateMargins(fullPages, bodyFont.size, checkpoint);
+  const separatedPages = await separateMargins(fullPages, bodyFont, checkpoint);
   const pages = await mapPages(separatedPages, checkpoint, (page) => restoreMargins(page, options));
 
   const columns = await findColumns(pages, checkpoint);

@@ -58,7 +58,7 @@ export function hasSelectableText(content: PdfContent): boolean {
 /** Separates "Ann Lee, Bo Wu and Cy Dean" by semicolons, and leaves "Lee, Ann" as it is. */
 function formatAuthors(author: string): string | null {
   if (JUNK_AUTHORS.some((pattern) => pattern.test(author))) return null;
-  if (author.includes(';')) return author;
+  if (author.includes(';')) return author.replace(/ ?; ?/g, '; ').trim();
   const names = author.split(AUTHOR_SEPARATOR).filter((name) => name !== '');
   return names.every((name) => name.includes(' ') && !ORGANIZATION_SUFFIX.test(name))
     ? names.join('; ')
@@ -67,8 +67,10 @@ function formatAuthors(author: string): string | null {
 
 function findPrintedYear(pages: readonly PdfPage[]): number | null {
   const texts = pages.flatMap((page) => page.lines.map(([text]) => text));
-  const statements = YEAR_STATEMENTS.flatMap((pattern) => texts.map((text) => pattern.exec(text)?.[0]));
-  const years = statements.map((statement) => statement?.match(YEAR)).find((matches) => matches);
+  // A work in several editions has a notice for each, and the PDF is the latest.
+  const years = YEAR_STATEMENTS.map((pattern) =>
+    texts.flatMap((text) => pattern.exec(text)?.[0].match(YEAR) ?? []),
+  ).find((matches) => matches.length > 0);
   return years ? Math.max(...years.map(Number)) : null;
 }
 

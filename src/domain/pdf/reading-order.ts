@@ -80,9 +80,25 @@ function splitIntoBands(lines: TextLine[], gutter: number): Band[] {
     for (const part of splitStackedBands(lines.slice(startIndex, index), gutter))
       addLines(part, hasColumns(part, gutter));
     if (line) addLines([line], false);
+    if (line && isLastLineOfSpan(line, lines[index + 1], lines[index + 2])) addLines([lines[++index]], false);
     startIndex = index + 1;
   }
   return bands;
+}
+
+/** The short last line of a spanning paragraph avoids the gutter, but it is nearer to that paragraph than to the columns. */
+function isLastLineOfSpan(
+  spanningLine: TextLine,
+  line: TextLine | undefined,
+  nextLine: TextLine | undefined,
+): boolean {
+  if (!line || !nextLine || line.streamIndex !== spanningLine.streamIndex + 1) return false;
+  const pitch = line.baseline - spanningLine.baseline;
+  return (
+    pitch > line.fontSize / 2 &&
+    pitch < MIN_BAND_GAP * line.fontSize &&
+    nextLine.baseline - line.baseline > 1.2 * pitch
+  );
 }
 
 /**

@@ -1,6 +1,6 @@
 import { isLargerSize, isSameSize } from './font-sizes';
 import type { Block, Row } from './layout';
-import { LINE_STYLE } from './pdf-content';
+import { endsEarly, getFilledFraction, getLastRow, isBold, isMonospace } from './row-measures';
 import {
   endsSentence,
   endsWithHyphenatedWord,
@@ -9,8 +9,10 @@ import {
   startsWithBullet,
   startsWithCaptionLabel,
   startsWithEnumerator,
+  startsWithNoteMarker,
+  startsWithoutCase,
 } from './text-patterns';
-import { getLinePitch, hasRoomFor, MIN_INDENT, missesMargin, type Typography } from './typography';
+import { getLinePitch, hasRoomFor, MIN_INDENT, type Typography } from './typography';
 
 /** What separates a row from the one above it. */
 export type RowBreak = 'wrap' | 'line' | 'paragraph';
@@ -22,21 +24,30 @@ interface RowContext {
   row: Row;
   next: Row | undefined;
   typography: Typography;
+  /** In ems, from the previous row's left edge to this row's. */
+  indent: number;
   /** The previous row ends early, so no wrap explains the break. */
   isPreviousShort: boolean;
-  /** The previous row ends a sentence, and the row may start one. */
+  /** The previous row ends a sentence, and this row may start one. */
   isSentenceBoundary: boolean;
+  /** The previous row ends no sentence, and this row cannot start one or, in a script without case, follows a long row. */
+  runsOn: boolean;
 }
 
 // Lengths are in ems.
 const ALIGNMENT_TOLERANCE = 0.3;
+const PITCH_TOLERANCE = 0.1;
+const MAX_DOUBLE_SPACED_PITCH = 2.8;
+// Text beside a figure has a margin of its own, which its ragged rows miss by less than this.
+const MAX_RAGGED_SHORTFALL = 4;
 // Tall inline formulas and images stretch the pitch of a paragraph up to this ratio.
 const MAX_STRETCHED_PITCH_RATIO = 1.5;
-const MAX_DOUBLE_SPACED_PITCH = 2.8;
-// A line that fills this fraction of the column can be wrapped early by a ragged or balanced line breaker.
-const MIN_RAGGED_WIDTH_RATIO = 0.7;
+// A line breaker that balances a whole paragraph wraps rows early, but not before this fraction of the column.
+const MIN_RAGGED_FILL = 0.7;
 // A row in a smaller code font still belongs to its paragraph.
 const MIN_INLINE_SIZE_RATIO = 0.78;
+const MIN_DISPLAY_SIZE_RATIO = 1.08;
+const MAX_TITLE_ROW_COUNT = 4;
 
 /** Decides whether `row` continues `block`, the rows directly above it. `next` is the row below it. */
 export function classifyBreak(
@@ -45,199 +56,33 @@ export function classifyBreak(
   next: Row | undefined,
   typography: Typography,
 ): RowBreak {
-  const previous = block.rows[block.rows.length - 1];
+  const previous = getLastRow(block);
+  const isSentenceEnd = endsSentence(previous.text);
+  const isMidSentence = startsMidSentence(row.text);
   const context: RowContext = {
     block,
     previous,
     row,
     next,
     typography,
+    indent: (row.left - previous.left) / row.fontSize,
     isPreviousShort: endsEarly(block, row, typography),
-    isSentenceBoundary: endsSentence(previous.text) && !startsMidSentence(row.text),
+    isSentenceBoundary: isSentenceEnd && !isMidSentence,
+    runsOn:
+      !isSentenceEnd &&
+      (isMidSentence ||
+        (startsWithoutCase(row.text) && getFilledFraction(previous, block.column) >= MIN_RAGGED_FILL)),
   };
   if (block.kind === 'code' && isMonospace(row)) return isSpaced(context) ? 'paragraph' : 'line';
   if (changesFont(context) || isSpaced(context) || startsItem(context)) return 'paragraph';
-  if (isHeadingContinuation(context)) return 'wrap';
+  if (continuesTitle(context)) return 'wrap';
   if (isIndentedFirstRow(context)) return 'paragraph';
-  if (context.isPreviousShort) return classifyShortRow(context);
+  if (context.isPreviousShort && !isWrappedEarly(context)) return classifyDeliberateBreak(context);
   return changesIndent(context) ? 'paragraph' : 'wrap';
 }
 
-export function isMonospace(row: Row): boolean {
-  return (row.style & LINE_STYLE.monospace) !== 0;
-}
-
-export function isBold(row: Row): boolean {
-  return (row.style & LINE_STYLE.bold) !== 0;
-}
-
-/** Whether the last row of `block` ends before a wrap would have moved the first word of `row` down. */
-export function endsEarly({ rows, column }: Block, row: Row, typography: Typography): boolean {
-  const previous = rows[rows.length - 1];
-  if (endsWithHyphenatedWord(previous.text) && startsMidSentence(row.text)) return false;
-  const em = previous.fontSize;
-  // A quotation or an abstract has a margin of its own, which two of its rows reveal.
-  const isWide = previous.right - previous.left >= 0.5 * (column.right - column.left);
-  const isAligned = (other: Row | undefined): boolean =>
-    other !== undefined && Math.abs(other.right - previous.right) <= 0.1 * em;
-  if (isWide && (isAligned(rows[rows.length - 2]) || isAligned(row))) return false;
-  const blockRight = rows.slice(-6).reduce((right, other) => Math.max(right, other.right), row.right);
-  const isInset =
-    previous.left - column.left >= MIN_INDENT * em &&
-    rows.length > 1 &&
-    blockRight - previous.left >= 0.5 * (column.right - column.left);
-  const right = isInset ? Math.min(column.right, blockRight) : column.right;
-  return (
-    hasRoomFor(row, previous, right) ||
-    (typography.isJustified && missesMargin(previous, right) && endsSentence(previous.text))
-  );
-}
-
-function changesFont({
-  block,
-  previous,
-  row,
-  typography,
-  isPreviousShort,
-  isSentenceBoundary,
-}: RowContext): boolean {
-  const isWrapped = !isPreviousShort && !isSentenceBoundary;
-  if (!isSameSize(previous.fontSize, row.fontSize) && !isSameSize(block.rows[0].fontSize, row.fontSize)) {
-    const sizeRatio = Math.min(previous.fontSize, row.fontSize) / Math.max(previous.fontSize, row.fontSize);
-    const isAligned = row.left - previous.left < MIN_INDENT * row.fontSize || block.rows.length === 1;
-    const isDisplayType = isLargerSize(
-      Math.max(previous.fontSize, row.fontSize),
-      1.05 * typography.bodyFontSize,
-    );
-    if (
-      !isWrapped ||
-      !isAligned ||
-      isDisplayType ||
-      sizeRatio < MIN_INLINE_SIZE_RATIO ||
-      isBold(previous) !== isBold(row)
-    )
-      return true;
-  }
-  if (isBold(row) && !isBold(previous)) return !isWrapped;
-  if (isBold(previous) && !isBold(row)) return isPreviousShort;
-  return (
-    isMonospace(previous) !== isMonospace(row) &&
-    isPreviousShort &&
-    (block.kind === 'code' || isSentenceBoundary || row.left > previous.left + 1)
-  );
-}
-
-function isSpaced({
-  block,
-  previous,
-  row,
-  next,
-  typography,
-  isPreviousShort,
-  isSentenceBoundary,
-}: RowContext): boolean {
-  const pitch = row.baseline - previous.baseline;
-  const documentPitch = getLinePitch(typography, Math.max(previous.fontSize, row.fontSize));
-  const { rows } = block;
-  const blockPitch =
-    rows.length > 2
-      ? Math.min(rows[1].baseline - rows[0].baseline, previous.baseline - rows[rows.length - 2].baseline)
-      : rows.length === 2
-        ? Math.max(documentPitch, previous.baseline - rows[0].baseline)
-        : documentPitch;
-  if (pitch <= typography.maxPitchRatio * Math.max(blockPitch, row.fontSize)) return false;
-  if (isPreviousShort || isSentenceBoundary || block.kind === 'code' || isMonospace(row)) return true;
-  // The text runs on, so the distance is a stretched line or this paragraph's own wider leading.
-  const isStretched = pitch <= MAX_STRETCHED_PITCH_RATIO * blockPitch && startsMidSentence(row.text);
-  const hasOwnLeading =
-    rows.length === 1 &&
-    pitch <= MAX_DOUBLE_SPACED_PITCH * row.fontSize &&
-    (startsMidSentence(row.text) ||
-      (next !== undefined && Math.abs(next.baseline - row.baseline - pitch) <= 0.1 * row.fontSize));
-  return !isStretched && !hasOwnLeading;
-}
-
-function startsItem({ block, previous, row, isPreviousShort, isSentenceBoundary }: RowContext): boolean {
-  if (startsWithBullet(row.text) || endsWithLeader(previous.text)) return true;
-  if (row.cellCount > 1 && previous.cellCount > 1 && (isPreviousShort || !startsMidSentence(row.text)))
-    return true;
-  if (previous.cellCount > 1 && /\d$/.test(previous.text) && !startsMidSentence(row.text)) return true;
-  if (startsWithEnumerator(row.text)) {
-    if (/[:;]$/.test(previous.text) && row.left > block.column.left + 1) return true;
-    const firstRow = block.rows[0];
-    const isSibling =
-      startsWithEnumerator(firstRow.text) && Math.abs(firstRow.left - row.left) < MIN_INDENT * row.fontSize;
-    return (
-      isPreviousShort ||
-      (isSibling && (isSentenceBoundary || previous.left > row.left + 1 || previous === firstRow))
-    );
-  }
-  return (
-    isPreviousShort && (isSentenceBoundary || previous.cellCount > 1) && startsWithCaptionLabel(row.text)
-  );
-}
-
-/** A title is often broken by hand, or centered, so its short lines and indents mean nothing. */
-function isHeadingContinuation({ block, previous, row, typography }: RowContext): boolean {
-  const isDisplayType = isLargerSize(row.fontSize, typography.bodyFontSize * 1.1);
-  return (
-    isDisplayType &&
-    block.rows.length < 4 &&
-    previous.style === row.style &&
-    !endsSentence(previous.text) &&
-    !/^\d/.test(row.text)
-  );
-}
-
-/** Whether the row is full and has the document's first-line indent, and the row below it has none. */
-function isIndentedFirstRow({
-  block,
-  previous,
-  row,
-  next,
-  typography,
-  isPreviousShort,
-}: RowContext): boolean {
-  if (
-    !next ||
-    !isFirstLineIndent((row.left - next.left) / row.fontSize, typography) ||
-    hasRoomFor(next, row, block.column.right)
-  )
-    return false;
-  const mayBeHanging = previous.left < row.left - 1 && !isPreviousShort;
-  return (
-    !mayBeHanging &&
-    (isPreviousShort || !startsMidSentence(row.text)) &&
-    !startsWithEnumerator(next.text) &&
-    !startsWithBullet(next.text) &&
-    (block.rows.length === 1 || isPreviousShort)
-  );
-}
-
-function classifyShortRow(context: RowContext): RowBreak {
-  const { block, previous, row, typography, isSentenceBoundary } = context;
-  const { column } = block;
-  const indent = (row.left - previous.left) / row.fontSize;
-  const isAligned =
-    Math.abs(indent) < MIN_INDENT ||
-    (block.rows.length === 1 && indent < 0 && isFirstLineIndent(-indent, typography));
-  const isNearlyFull = previous.right - column.left >= MIN_RAGGED_WIDTH_RATIO * (column.right - column.left);
-  const runsOn = !endsSentence(previous.text) && startsMidSentence(row.text);
-  if (previous.cellCount > 1 || row.cellCount > 1)
-    return runsOn && row.cellCount === 1 ? 'wrap' : 'paragraph';
-  if (runsOn && (isNearlyFull || Math.abs(previous.right - row.right) < 4 * row.fontSize)) {
-    return changesIndent(context) ? 'paragraph' : 'wrap';
-  }
-  // Where spacing or an indent marks every paragraph, a row without that mark is in the same paragraph.
-  const isUnmarked =
-    typography.hasParagraphSpacing ||
-    (typography.firstLineIndent > 0 &&
-      !isFirstLineIndent((row.left - column.left) / row.fontSize, typography));
-  if (isAligned && isUnmarked && isSameSize(row.fontSize, typography.bodyFontSize)) {
-    if (isNearlyFull && !typography.isJustified) return 'wrap';
-    if (!isSentenceBoundary || typography.hasParagraphSpacing) return 'line';
-  }
-  return isAligned && !isSentenceBoundary && (runsOn || isNearlyFull) ? 'line' : 'paragraph';
+function isDisplayType(row: Row, typography: Typography): boolean {
+  return isLargerSize(row.fontSize, MIN_DISPLAY_SIZE_RATIO * typography.bodyFontSize);
 }
 
 function isFirstLineIndent(indent: number, { firstLineIndent }: Typography): boolean {
@@ -247,26 +92,195 @@ function isFirstLineIndent(indent: number, { firstLineIndent }: Typography): boo
   );
 }
 
-/** Decides by the left edges alone, for a previous row that is full. */
-function changesIndent({ block, previous, row, next, typography, isSentenceBoundary }: RowContext): boolean {
-  const em = row.fontSize;
-  const indent = (row.left - previous.left) / em;
-  const isSecondRow = block.rows.length === 1;
-  const runsOn =
-    !endsSentence(previous.text) && (startsMidSentence(row.text) || endsWithHyphenatedWord(previous.text));
-  const returnsLeft = next !== undefined && (row.left - next.left) / em >= MIN_INDENT;
+function startsWithListMarker(row: Row): boolean {
+  return startsWithBullet(row.text) || startsWithEnumerator(row.text);
+}
 
-  if (indent <= -MIN_INDENT) return !isSecondRow && !runsOn;
-  if (indent >= MIN_INDENT) {
-    if (runsOn) return false;
+function changesFont(context: RowContext): boolean {
+  const { block, previous, row, indent, isPreviousShort, isSentenceBoundary } = context;
+  if (
+    !isSameSize(previous.fontSize, row.fontSize) &&
+    !isSameSize(block.rows[0].fontSize, row.fontSize) &&
+    !isInlineSizeChange(context)
+  )
+    return true;
+  if (isBold(row) && !isBold(previous)) return isPreviousShort || isSentenceBoundary;
+  // The bold authors of a reference run on into its hanging indent.
+  if (isBold(previous) && !isBold(row))
+    return (
+      isPreviousShort &&
+      (block.rows.length === 1
+        ? !isWrappedEarly(context) || Math.abs(indent) < MIN_INDENT
+        : previous.left <= block.rows[0].left + 1)
+    );
+  return (
+    isMonospace(previous) !== isMonospace(row) &&
+    isPreviousShort &&
+    (block.kind === 'code' || isSentenceBoundary || indent > ALIGNMENT_TOLERANCE)
+  );
+}
+
+function isInlineSizeChange({
+  block,
+  previous,
+  row,
+  typography,
+  indent,
+  isPreviousShort,
+  isSentenceBoundary,
+}: RowContext): boolean {
+  const [smallerRow, largerRow] = previous.fontSize < row.fontSize ? [previous, row] : [row, previous];
+  return (
+    !isPreviousShort &&
+    !isSentenceBoundary &&
+    (indent < MIN_INDENT || block.rows.length === 1) &&
+    smallerRow.fontSize >= MIN_INLINE_SIZE_RATIO * largerRow.fontSize &&
+    !isDisplayType(largerRow, typography) &&
+    isBold(previous) === isBold(row)
+  );
+}
+
+/** Returns the line pitch that the block's own rows show, or else the document's for their size. */
+function getBlockPitch({ block: { rows }, previous, row, typography }: RowContext): number {
+  const documentPitch = getLinePitch(typography, Math.max(previous.fontSize, row.fontSize));
+  if (rows.length === 1) return documentPitch;
+  const firstPitch = rows[1].baseline - rows[0].baseline;
+  const lastPitch = previous.baseline - rows[rows.length - 2].baseline;
+  return rows.length === 2 ? Math.max(documentPitch, firstPitch) : Math.min(firstPitch, lastPitch);
+}
+
+function isSpaced(context: RowContext): boolean {
+  const { block, previous, row, next, typography, isPreviousShort, isSentenceBoundary, runsOn } = context;
+  const pitch = row.baseline - previous.baseline;
+  const blockPitch = getBlockPitch(context);
+  if (pitch <= typography.maxPitchRatio * Math.max(blockPitch, row.fontSize)) return false;
+  if (isPreviousShort || isSentenceBoundary || block.kind === 'code' || isMonospace(row)) return true;
+  // The text runs on, so the distance is a stretched line or this paragraph's own wider leading.
+  if (runsOn && pitch <= MAX_STRETCHED_PITCH_RATIO * blockPitch) return false;
+  const isPitchRepeated =
+    next !== undefined && Math.abs(next.baseline - row.baseline - pitch) <= PITCH_TOLERANCE * row.fontSize;
+  return !(
+    block.rows.length === 1 &&
+    pitch <= MAX_DOUBLE_SPACED_PITCH * row.fontSize &&
+    (runsOn || isPitchRepeated)
+  );
+}
+
+/** Whether the row starts a list item, a note, a table row, a contents entry or a caption. */
+function startsItem(context: RowContext): boolean {
+  const { block, previous, row, isPreviousShort, isSentenceBoundary } = context;
+  if (startsWithBullet(row.text) || endsWithLeader(previous.text)) return true;
+  if (startsWithNoteMarker(row.text) && startsWithNoteMarker(block.rows[0].text)) return true;
+  if (previous.cellCount > 1 && startsTableRow(context)) return true;
+  if (startsWithEnumerator(row.text)) return isPreviousShort || startsEnumeratedItem(context);
+  return (
+    isPreviousShort && (isSentenceBoundary || previous.cellCount > 1) && startsWithCaptionLabel(row.text)
+  );
+}
+
+function startsTableRow({ previous, row, isPreviousShort }: RowContext): boolean {
+  if (startsMidSentence(row.text)) return row.cellCount > 1 && isPreviousShort;
+  return row.cellCount > 1 || /\d$/.test(previous.text);
+}
+
+function startsEnumeratedItem({ block, previous, row, indent, isSentenceBoundary }: RowContext): boolean {
+  const [firstRow] = block.rows;
+  if (/[:;]$/.test(previous.text) && row.left - block.column.left > ALIGNMENT_TOLERANCE * row.fontSize)
+    return true;
+  const isSibling =
+    startsWithEnumerator(firstRow.text) && Math.abs(firstRow.left - row.left) < MIN_INDENT * row.fontSize;
+  return isSibling && (isSentenceBoundary || indent < -ALIGNMENT_TOLERANCE || previous === firstRow);
+}
+
+/** A title is often broken by hand, or centered, so its short rows and indents mean nothing. */
+function continuesTitle({ block, previous, row, typography }: RowContext): boolean {
+  return (
+    isDisplayType(row, typography) &&
+    block.rows.length < MAX_TITLE_ROW_COUNT &&
+    previous.style === row.style &&
+    !endsSentence(previous.text) &&
+    !/^\d/.test(row.text)
+  );
+}
+
+/** Whether the row is full and has the document's first-line indent, and the row below it has none. */
+function isIndentedFirstRow({ block, row, next, typography, indent, isPreviousShort }: RowContext): boolean {
+  if (!next || !isFirstLineIndent((row.left - next.left) / row.fontSize, typography)) return false;
+  if (hasRoomFor(next, row, block.column.right) || startsWithListMarker(next)) return false;
+  // After a full row further left, it may be the end of a hanging indent instead.
+  return (
+    isPreviousShort ||
+    (block.rows.length === 1 && indent < ALIGNMENT_TOLERANCE && !startsMidSentence(row.text))
+  );
+}
+
+/** Whether a short row is wrapped all the same: in ragged text, before an unbreakable word or beside a figure. */
+function isWrappedEarly({
+  block,
+  previous,
+  row,
+  typography,
+  isSentenceBoundary,
+  runsOn,
+}: RowContext): boolean {
+  if (previous.cellCount > 1 || row.cellCount > 1) return runsOn && row.cellCount === 1;
+  if (runsOn && Math.abs(previous.right - row.right) < MAX_RAGGED_SHORTFALL * row.fontSize) return true;
+  if (getFilledFraction(previous, block.column) < MIN_RAGGED_FILL) return false;
+  const isRagged = !typography.isJustified || !isSameSize(row.fontSize, typography.bodyFontSize);
+  return runsOn || (isRagged && !isSentenceBoundary);
+}
+
+/** Tells the lines of verse or of an address from separate paragraphs. */
+function classifyDeliberateBreak({
+  block,
+  previous,
+  row,
+  next,
+  typography,
+  indent,
+  isSentenceBoundary,
+  runsOn,
+}: RowContext): RowBreak {
+  const { column } = block;
+  const isAligned =
+    Math.abs(indent) < MIN_INDENT || (block.rows.length === 1 && isFirstLineIndent(-indent, typography));
+  if (!isAligned || previous.cellCount > 1 || row.cellCount > 1) return 'paragraph';
+  const isNearlyFull = getFilledFraction(previous, column) >= MIN_RAGGED_FILL;
+  // Where spacing or an indent marks every paragraph, a row without that mark is in the same paragraph.
+  const lacksIndent =
+    typography.firstLineIndent > 0 && !isFirstLineIndent((row.left - column.left) / row.fontSize, typography);
+  const isUnmarked =
+    (typography.hasParagraphSpacing || lacksIndent) && isSameSize(row.fontSize, typography.bodyFontSize);
+  if (isUnmarked && isNearlyFull && !typography.isJustified) return 'wrap';
+  if (!isSentenceBoundary) return isUnmarked || runsOn || isNearlyFull ? 'line' : 'paragraph';
+  const isProseRow = next !== undefined && !hasRoomFor(next, row, column.right);
+  return isUnmarked && typography.hasParagraphSpacing && !isProseRow ? 'line' : 'paragraph';
+}
+
+/** Decides by the left edges alone, for a previous row that is full. */
+function changesIndent({
+  block,
+  previous,
+  row,
+  next,
+  typography,
+  indent,
+  isSentenceBoundary,
+  runsOn,
+}: RowContext): boolean {
+  const isSecondRow = block.rows.length === 1;
+  if (Math.abs(indent) >= MIN_INDENT) {
+    if (runsOn || endsWithHyphenatedWord(previous.text)) return false;
     if (!isSecondRow) return true;
-    // The second row of a hanging indent, unless the block is the last row of a paragraph from another column.
-    const isHanging =
-      startsWithBullet(previous.text) || startsWithEnumerator(previous.text) || !isSentenceBoundary;
-    return !isHanging && isFirstLineIndent(indent, typography);
+    // A second row further right is a hanging indent, unless the first row ends a paragraph from another column.
+    return isSentenceBoundary && !startsWithListMarker(previous) && isFirstLineIndent(indent, typography);
   }
   // Two indented first lines in a row: a one-line paragraph that happens to fill its line.
-  const isIndented = isFirstLineIndent((row.left - block.column.left) / em, typography);
-  const isOnlyRow = next === undefined || hasRoomFor(next, row, block.column.right) || endsSentence(row.text);
-  return isSecondRow && isSentenceBoundary && isIndented && (returnsLeft || isOnlyRow);
+  if (
+    !isSecondRow ||
+    !isSentenceBoundary ||
+    !isFirstLineIndent((row.left - block.column.left) / row.fontSize, typography)
+  )
+    return false;
+  return next === undefined || hasRoomFor(next, row, block.column.right) || endsSentence(row.text);
 }

@@ -8,7 +8,7 @@ import {
   type EdgeRow,
   type PageEdges,
 } from './edge-rows';
-import { isLargerSize, isSameSize } from './font-sizes';
+import { isLargerSize, isSameSize, type BodyFont } from './font-sizes';
 import type { PageLines, TextLine } from './layout';
 import { mapPages } from './map-pages';
 import { endsSentence } from './text-patterns';
@@ -16,19 +16,24 @@ import { endsSentence } from './text-patterns';
 /** An edge row, compared with the rows at its height on nearby pages. */
 interface RowComparison {
   peers: EdgeRow[];
+  /** Whether a peer has the same text, digits aside. */
+  hasRecurringText: boolean;
+  /** Whether a peer has the same text or continues the row's page number. */
   isRecurring: boolean;
 }
 
 // Headers alternate between odd and even pages, and a blank or opening page interrupts them.
 const NEARBY_PAGE_OFFSETS = [-1, 1, -2, 2, -3, 3, -4, 4];
-// In ems. The pages of a scan shift against each other.
-const MAX_BASELINE_SHIFT = 0.9;
+// In ems. The pages of a scan shift against each other by more than a line.
+const MAX_BASELINE_SHIFT = 0.6;
+const MAX_SCAN_SHIFT = 3;
 // Body text also repeats by chance, but not in this share of the rows at one height.
 const MIN_RECURRING_SHARE = 0.5;
 // Larger recurring text is a heading such as "Chapter 3".
 const MAX_HEADER_SIZE_RATIO = 1.25;
 // A single letter labels a panel of a figure or a group of an index.
 const MIN_KEY_LENGTH = 2;
+const MIN_SHARED_TRIGRAM_SHARE = 0.5;
 // Fractions of the page. No body text is this close to the edge.
 const BLANK_MARGIN_DEPTH = 0.06;
 const SIDE_MARGIN_DEPTH = 0.12;
@@ -37,7 +42,7 @@ const NUMBERED_NOTE = /^[⁰¹²³⁴-⁹]|^\d+\.? .*\.$/;
 /** Finds the headers, footers, page numbers and rotated margin text that recur on nearby pages. */
 export async function findRunningLines(
   pages: readonly PageLines[],
-  bodyFontSize: number,
+  bodyFont: BodyFont,
   checkpoint: Checkpoint,
 ): Promise<TextLine[][]> {
   const edges = await mapPages(pages, checkpoint, ({ lines }) => findPageEdges(lines));
@@ -45,7 +50,7 @@ export async function findRunningLines(
   const comparisons = new Map<EdgeRow, RowComparison>();
   const nearbyRowsByPage = await mapPages(edges, checkpoint, (pageEdges, pageIndex) => {
     const nearbyRows = getNearby(edges, pageIndex).flatMap(getAllRows);
-    for (const row of getAllRows(pageEdges)) comparisons.set(row, compareRow(row, nearbyRows, bodyFontSize));
+    for (const row of getAllRows(pageEdges)) comparisons.set(row, compareRow(row, nearbyRows, bodyFont));
     return nearbyRows;
   });
 
@@ -76,23 +81,49 @@ function getAllRows({ top, bottom }: PageEdges): EdgeRow[] {
   return top.concat(bottom);
 }
 
-function compareRow(row: EdgeRow, nearbyRows: readonly EdgeRow[], bodyFontSize: number): RowComparison {
-  const [line] = row.lines;
-  const peers = nearbyRows.filter(
-    ({ lines: [other] }) =>
-      Math.abs(line.baseline - other.baseline) <=
-      MAX_BASELINE_SHIFT * Math.min(line.fontSize, other.fontSize),
-  );
-  const isHeading = line.fontSize > MAX_HEADER_SIZE_RATIO * bodyFontSize;
-  const isSentence =
-    row.lines.length === 1 && endsSentence(line.text) && !isLargerSize(bodyFontSize, line.fontSize);
-  if ((isHeading || isSentence) && row.numberLines.length === 0) return { peers, isRecurring: false };
+function compareRow(row: EdgeRow, nearbyRows: readonly EdgeRow[], bodyFont: BodyFont): RowComparison {
+  const peers = nearbyRows.filter((other) => isAtSameHeight(row, other, bodyFont));
+  if (row.numberLines.length === 0 && isSetAsBody(row, bodyFont))
+    return { peers, hasRecurringText: false, isRecurring: false };
   // Footnotes such as "12 Ibid." and "13 Ibid." differ only in their numbers.
-  const hasKey = row.key.length >= MIN_KEY_LENGTH && !NUMBERED_NOTE.test(line.text);
+  const hasKey =
+    row.key.length >= MIN_KEY_LENGTH &&
+    !(NUMBERED_NOTE.test(row.lines[0].text) && !isInTopHalf(row.lines[0]));
+  const hasRecurringText =
+    hasKey &&
+    peers.some((peer) => peer.key === row.key || (bodyFont.isEstimated && isSimilarKey(row.key, peer.key)));
   return {
     peers,
-    isRecurring: peers.some((peer) => (hasKey && peer.key === row.key) || hasNumberInSequence(row, peer)),
+    hasRecurringText,
+    isRecurring: hasRecurringText || peers.some((peer) => hasNumberInSequence(row, peer)),
   };
+}
+
+/** OCR misreads a few letters of each copy of a header. */
+function isSimilarKey(key: string, otherKey: string): boolean {
+  const trigrams = Array.from({ length: Math.max(0, key.length - 2) }, (_, index) =>
+    key.slice(index, index + 3),
+  );
+  const sharedCount = trigrams.filter((trigram) => otherKey.includes(trigram)).length;
+  return (
+    sharedCount > 0 && sharedCount >= MIN_SHARED_TRIGRAM_SHARE * (Math.max(key.length, otherKey.length) - 2)
+  );
+}
+
+function isAtSameHeight(row: EdgeRow, other: EdgeRow, bodyFont: BodyFont): boolean {
+  const shift =
+    Math.abs(row.lines[0].baseline - other.lines[0].baseline) /
+    Math.min(row.lines[0].fontSize, other.lines[0].fontSize);
+  return bodyFont.isEstimated && (row.isOutermost || other.isOutermost)
+    ? row.isOutermost === other.isOutermost && shift <= MAX_SCAN_SHIFT
+    : shift <= MAX_BASELINE_SHIFT;
+}
+
+/** Whether the row is a heading, or a sentence in body type. Estimated sizes cannot show either. */
+function isSetAsBody({ lines }: EdgeRow, { size, isEstimated }: BodyFont): boolean {
+  const [{ fontSize, text }] = lines;
+  const isSentence = lines.length === 1 && endsSentence(text) && !isLargerSize(size, fontSize);
+  return !isEstimated && (isSentence || fontSize > MAX_HEADER_SIZE_RATIO * size);
 }
 
 function hasNumberInSequence(row: EdgeRow, peer: EdgeRow): boolean {
@@ -111,12 +142,15 @@ function selectMarginRows(
 }
 
 function isMarginRow(row: EdgeRow, comparisons: ReadonlyMap<EdgeRow, RowComparison>): boolean {
-  const { peers = [], isRecurring } = comparisons.get(row) ?? {};
+  const { peers = [], hasRecurringText, isRecurring } = comparisons.get(row) ?? {};
   const recurringPeers = peers.filter((peer) => comparisons.get(peer)?.isRecurring);
-  if (isRecurring) return recurringPeers.length >= MIN_RECURRING_SHARE * peers.length;
+  if (hasRecurringText || (isRecurring && row.key === ''))
+    return recurringPeers.length >= MIN_RECURRING_SHARE * peers.length;
   // The header of a one-page section appears once, at the height and in the type of the other headers.
-  const similarPeers = recurringPeers.filter(
-    (peer) => peer.isDetached && peer.key !== '' && isSameSize(peer.lines[0].fontSize, row.lines[0].fontSize),
+  const headerPeers = recurringPeers.filter((peer) => peer.isDetached && peer.key.length >= MIN_KEY_LENGTH);
+  if (isRecurring) return headerPeers.length >= MIN_RECURRING_SHARE * peers.length;
+  const similarPeers = headerPeers.filter((peer) =>
+    isSameSize(peer.lines[0].fontSize, row.lines[0].fontSize),
   );
   return row.isDetached && similarPeers.length > Math.max(1, MIN_RECURRING_SHARE * peers.length);
 }

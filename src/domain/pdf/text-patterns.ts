@@ -28,6 +28,14 @@ export function startsMidSentence(text: string): boolean {
   return MID_SENTENCE_START.test(text);
 }
 
+export function startsWithoutCase(text: string): boolean {
+  return /^\p{Lo}/u.test(text);
+}
+
+export function startsWithNoteMarker(text: string): boolean {
+  return /^[⁰¹²³⁴-⁹†‡]/.test(text);
+}
+
 export function startsWithBullet(text: string): boolean {
   return BULLET.test(text);
 }
