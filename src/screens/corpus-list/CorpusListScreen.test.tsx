@@ -68,7 +68,7 @@ it('imports the sample into a new corpus', async () => {
 });
 
 it.each([
-  ['Open a bundle', /^Choose a/],
+  ['Open a bundle', 'Choose a file'],
   ['Restore a backup', /^Choose a backup/],
 ])('reaches "%s" from the header', async (label, expectedButton) => {
   await renderApp(await createTestContext());
