@@ -4,6 +4,8 @@ import type { QuarterTurns } from '../../src/domain/pdf/pdf-content';
 export interface PageFont {
   /** `LINE_STYLE` flags. */
   style: number;
+  /** Whether its glyphs are drawings or bitmaps. */
+  isType3: boolean;
   /** Whether the font maps any of its glyphs on the page to Unicode. */
   hasUnicodeMap: boolean;
 }

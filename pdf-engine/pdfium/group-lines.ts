@@ -1,4 +1,5 @@
 import { LINE_STYLE, type PdfLine } from '../../src/domain/pdf/pdf-content';
+import { isUnspacedScript } from '../../src/domain/pdf/scripts';
 import type { Glyph, TextRun } from './glyph';
 import { getLineText, type LineText } from './line-text';
 import {
@@ -10,6 +11,7 @@ import {
 
 // Lengths are in ems. Superscripts and subscripts shift by less than this; the next line by at least 1.
 const MAX_BASELINE_SHIFT = 0.6;
+const MAX_MARK_SHIFT = 1;
 // A greater ratio is a drop cap, not a superscript.
 const MAX_FONT_SIZE_RATIO = 2.1;
 // A wider gap may be a gutter or a cell boundary. Layout analysis rejoins the parts if it is not.
@@ -35,10 +37,7 @@ function splitAtBaselineChanges(glyphs: Glyph[]): Glyph[][] {
   let referenceRun = glyphs[0]?.run;
   for (let index = 1; index < glyphs.length; index++) {
     const { run } = glyphs[index];
-    if (
-      run === glyphs[index - 1].run ||
-      isDisplacedByMark(glyphs[index], glyphs[index - 1], glyphs[index + 1])
-    )
+    if (run === glyphs[index - 1].run || isDisplacedByMark(glyphs[index], glyphs[index + 1], referenceRun))
       continue;
     if (!sharesBaseline(referenceRun, run)) {
       rows.push(glyphs.slice(startIndex, index));
@@ -53,11 +52,14 @@ function splitAtBaselineChanges(glyphs: Glyph[]): Glyph[][] {
   return rows;
 }
 
-/** A letter drawn together with its vowel mark gets the mark's origin, far above or below the line. */
-function isDisplacedByMark(glyph: Glyph, previous: Glyph, next: Glyph | undefined): boolean {
-  if (!glyph.isRightToLeft) return false;
-  const hasMark = /\p{M}/u.test(glyph.text + (next?.run === glyph.run ? next.text : ''));
-  return hasMark && Math.abs(glyph.left - previous.left) < 2 * glyph.run.fontSize;
+/** A letter drawn together with its vowel mark gets the mark's origin, well above or below the line. */
+function isDisplacedByMark(glyph: Glyph, next: Glyph | undefined, lineRun: TextRun): boolean {
+  if (
+    !glyph.isRightToLeft ||
+    Math.abs(glyph.run.baseline - lineRun.baseline) > MAX_MARK_SHIFT * lineRun.fontSize
+  )
+    return false;
+  return /\p{M}/u.test(glyph.text + (next?.run === glyph.run ? next.text : ''));
 }
 
 function sharesBaseline(first: TextRun, second: TextRun): boolean {
@@ -122,6 +124,9 @@ function findMainRun(glyphs: Glyph[]): TextRun {
     const runs = [firstRun, glyphs[glyphs.length >> 1].run, glyphs[glyphs.length - 1].run];
     return runs.sort((a, b) => a.baseline - b.baseline)[1];
   }
+  // Japanese TeX sets its fonts smaller than the Latin ones, which would make the size vary between lines.
+  const cjkGlyphs = glyphs.filter((glyph) => isUnspacedScript(glyph.text));
+  if (4 * cjkGlyphs.length >= glyphs.length) return cjkGlyphs[cjkGlyphs.length >> 1].run;
   const sizes = new Float64Array(glyphs.length);
   glyphs.forEach((glyph, index) => (sizes[index] = glyph.run.fontSize));
   const mainSize = sizes.sort()[Math.floor(glyphs.length * 0.75)];
@@ -130,18 +135,16 @@ function findMainRun(glyphs: Glyph[]): TextRun {
 
 function getSharedStyle(glyphs: Glyph[]): number {
   let boldCount = 0;
-  let italicCount = 0;
+
   let monospaceCount = 0;
   for (const { run } of glyphs) {
     if (run.font.style & LINE_STYLE.bold) boldCount++;
-    if (run.font.style & LINE_STYLE.italic) italicCount++;
+
     if (run.font.style & LINE_STYLE.monospace) monospaceCount++;
   }
   const minCount = MIN_STYLE_SHARE * glyphs.length;
   return (
-    (boldCount >= minCount ? LINE_STYLE.bold : 0) |
-    (italicCount >= minCount ? LINE_STYLE.italic : 0) |
-    (monospaceCount >= minCount ? LINE_STYLE.monospace : 0)
+    (boldCount >= minCount ? LINE_STYLE.bold : 0) | (monospaceCount >= minCount ? LINE_STYLE.monospace : 0)
   );
 }
 

@@ -10,7 +10,7 @@ export interface LineText {
 // Lengths are in ems. PDFium misses some spaces between text objects; a gap this wide is always one.
 const MIN_UNREPORTED_SPACE_WIDTH = 0.22;
 // Justification spreads CJK characters, and PDFium reports narrower gaps between them as spaces.
-const MIN_CJK_SPACE_WIDTH = 0.7;
+const MIN_CJK_SPACE_WIDTH = 0.5;
 const MIN_SUPERSCRIPT_RISE = 0.2;
 const MAX_SUPERSCRIPT_SIZE = 0.9;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';

@@ -2,6 +2,7 @@ import { AppError } from '../../src/domain/errors/app-error';
 import { MAX_PAGE_COUNT } from '../../src/domain/limits';
 import { toQuarterTurns } from '../../src/domain/pdf/page-geometry';
 import type { PdfDocumentInfo, PdfPage } from '../../src/domain/pdf/pdf-content';
+import { measureBitmapFonts } from './bitmap-fonts';
 import { groupLines } from './group-lines';
 import { readUtf16, type Pdfium } from './pdfium-module';
 import { readGlyphs } from './read-glyphs';
@@ -115,6 +116,7 @@ function readPage(pdfium: Pdfium, page: number): PdfPage {
   const [left, top, right, bottom] = runtime.HEAPF32.subarray(scratch >> 2, (scratch >> 2) + 4);
   const bounds = [left, bottom, right, top] as const;
   const rotation = toQuarterTurns(api.FPDFPage_GetRotation(page));
-  const glyphs = orientVerticalText(readGlyphs(pdfium, page, bounds), right - left);
-  return { bounds, rotation, lines: groupLines(glyphs) };
+  const glyphs = readGlyphs(pdfium, page, bounds);
+  measureBitmapFonts(glyphs);
+  return { bounds, rotation, lines: groupLines(orientVerticalText(glyphs, right - left)) };
 }

@@ -1,6 +1,6 @@
 import { getUprightX, getUprightY, toQuarterTurns } from '../../src/domain/pdf/page-geometry';
 import { UNMAPPED_GLYPH, type PdfPageGeometry } from '../../src/domain/pdf/pdf-content';
-import { readFontStyle } from './font-style';
+import { readFont } from './read-font';
 import type { Glyph, PageFont, TextRun } from './glyph';
 import type { Pdfium } from './pdfium-module';
 
@@ -92,10 +92,10 @@ function readTextPage(textPage: TextPage): Glyph[] {
 
 function guessUnmappedText(glyphs: Glyph[], index: number): string {
   const { text, run } = glyphs[index];
-  if (run.font.hasUnicodeMap) return UNMAPPED_GLYPH;
+  if (run.font.hasUnicodeMap && !run.font.isType3) return UNMAPPED_GLYPH;
   if (text >= ' ') return text;
   const isInText = [glyphs[index - 1], glyphs[index + 1]].some(
-    (neighbor) => neighbor?.run === run && /\w/.test(neighbor.text),
+    (neighbor) => neighbor?.run.font === run.font && /[a-z]/.test(neighbor.text),
   );
   return (isInText && TEX_CHARACTERS[text.charCodeAt(0)]) || UNMAPPED_GLYPH;
 }
@@ -163,7 +163,7 @@ function readRun(
   const fontHandle = api.FPDFTextObj_GetFont(textObject);
   let font = fontsByHandle.get(fontHandle);
   if (!font) {
-    font = { style: readFontStyle(pdfium, fontHandle), hasUnicodeMap: false };
+    font = readFont(pdfium, fontHandle);
     fontsByHandle.set(fontHandle, font);
   }
 
@@ -205,6 +205,7 @@ function sharesOriginWithPrevious({ pdfium, handle }: TextPage, charIndex: numbe
 function addLigatureComponent(ligature: Glyph, component: Glyph): void {
   const isLamAlef = ligature.text === 'ل' && 'اأإآ'.includes(component.text);
   ligature.text = isLamAlef ? ligature.text + component.text : component.text + ligature.text;
+  ligature.spaceX ??= component.spaceX;
   ligature.left = Math.min(ligature.left, component.left);
   ligature.right = Math.max(ligature.right, component.right);
 }

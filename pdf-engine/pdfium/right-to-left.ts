@@ -13,6 +13,8 @@ const MIN_REPORTED_SPACE_WIDTH = 0.1;
 const MIN_UNDRAWN_SPACE_WIDTH = 0.45;
 // Latin terms and code are common in right-to-left prose, and the converse is rare.
 const MIN_RIGHT_TO_LEFT_SHARE = 0.25;
+// Tanwin ends a word, and its displaced origin can hide the space after it.
+const WORD_FINAL_MARK = /\u0627\u064b(?=\p{L})/gu;
 const OPENING_BRACKETS = '([{«';
 const CLOSING_BRACKETS = ')]}»';
 
@@ -65,7 +67,12 @@ export function getBidirectionalText(glyphs: Glyph[], isOnRightToLeftPage: boole
     tokens.reduce((count, token) => count + (token.type === type ? token.text.length : 0), 0);
   const isRightToLeft = isOnRightToLeftPage || countLetters('R') >= countLetters('L');
   const orderedTokens = isRightToLeft ? reverseRuns(tokens.reverse(), 'L') : reverseRuns(tokens, 'R');
-  const text = orientBrackets(orderedTokens.map((token) => token.text).join(''));
+  const text = orientBrackets(
+    orderedTokens
+      .map((token) => token.text)
+      .join('')
+      .replace(WORD_FINAL_MARK, '$& '),
+  );
   const lineWidth = glyphs[glyphs.length - 1].right - glyphs[0].left;
   return { text, firstWordWidth: (lineWidth * text.split(' ', 1)[0].length) / text.length };
 }

@@ -10,6 +10,8 @@ const LEFT_EDGE_TOLERANCE = 0.4;
 // One or two rows may overflow the margin, as a long URL does.
 const MIN_EDGE_ROW_COUNT = 3;
 const MIN_PROSE_ROW_WIDTH = 8;
+const MAX_NARROW_COLUMN_WIDTH = 25;
+const MAX_INDENT = 3;
 
 /** Returns the columns of all pages in reading order, each with its rows and margins. */
 export async function findColumns(pages: readonly PageLines[], checkpoint: Checkpoint): Promise<Column[]> {
@@ -23,6 +25,7 @@ export async function findColumns(pages: readonly PageLines[], checkpoint: Check
       const rows = createRows(group);
       const rightMargin = findRightMargin(rows);
       const column = { page, rows, left: findLeftMargin(rows), right: rightMargin ?? getMaxRight(rows) };
+      for (const row of rows) if (row.cellCount > 1 && isStretchedRow(row, column)) row.cellCount = 1;
       columns.push(column);
       if (groups.length > 1) continue;
       if (rightMargin === undefined) columnsWithoutMargin.push(column);
@@ -39,6 +42,18 @@ export async function findColumns(pages: readonly PageLines[], checkpoint: Check
       usualMargins.get(getLayoutKey(column.page)) ?? Math.max(column.right, getMirroredMargin(column));
   }
   return columns;
+}
+
+/** Justification pushes two long words to the margins of a narrow column, where they look like cells. */
+function isStretchedRow(row: Row, { left, right }: Column): boolean {
+  const tolerance = LEFT_EDGE_TOLERANCE * row.fontSize;
+  const spansColumn = row.left - left < MAX_INDENT * row.fontSize && Math.abs(right - row.right) < tolerance;
+  return (
+    spansColumn &&
+    right - left < MAX_NARROW_COLUMN_WIDTH * row.fontSize &&
+    /^\D+ \D+$/.test(row.text) &&
+    row.text.split(' ').length === row.cellCount
+  );
 }
 
 /** Facing pages have different margins. */

@@ -62,10 +62,13 @@ export function normalizeFonts(pageLines: PageLines, bodyFont: BodyFont): PageLi
   const normalizeLine = (line: TextLine): TextLine => ({
     ...line,
     fontSize:
-      bodyFont.isEstimated && line.fontSize < MAX_ESTIMATED_BODY_RATIO * bodyFont.size
-        ? bodyFont.size
-        : line.fontSize,
+      bodyFont.isEstimated && isEstimatedBodySize(line, bodyFont.size) ? bodyFont.size : line.fontSize,
     style: bodyFont.isMonospace ? line.style & ~LINE_STYLE.monospace : line.style,
   });
   return { ...pageLines, lines: pageLines.lines.map(normalizeLine) };
+}
+
+/** The words beside a drop cap get its height, so running text is body text at any size. */
+function isEstimatedBodySize({ text, fontSize }: TextLine, bodySize: number): boolean {
+  return fontSize < MAX_ESTIMATED_BODY_RATIO * bodySize || /^\p{Ll}|\p{Ll}{4} \p{Ll}+ \p{Ll}/u.test(text);
 }

@@ -21,8 +21,11 @@ const LABEL =
   /^(?:\p{L}+\.? )?(?:[\d.]+|[IVXLC]+|[A-Z](?:\.\d+)*)[.:]?$|^第.{1,5}[章部節节]$|^(?:chapter|part|book) \p{L}+$/iu;
 // Typesetting systems leave anchor names such as "Section_3" in place of titles.
 const PLACEHOLDER_TITLE = /^[A-Za-z]+_\d+$/;
+// Chromium moves the number of a right-to-left title to its end.
+const MISORDERED_TITLE = /^\. /;
 // In ems. A destination may be at the heading's baseline or slightly below it.
 const DESTINATION_TOLERANCE = 0.4;
+const MAX_HEADING_DISTANCE = 8;
 const UNTITLED_HEADING = 'Untitled section';
 
 /** Locates each outline entry on its page: at its printed heading, or else at its destination. */
@@ -94,10 +97,11 @@ function locateEntry(
   };
 
   if (title === '' || PLACEHOLDER_TITLE.test(title)) {
-    const row = rows[destinationIndex];
-    return row && isProminent(row) && !usedRows.has(row)
-      ? { ...anchor, heading: row.text, headingRows: [row] }
-      : anchor;
+    const row = findHeadingNearDestination(
+      entry,
+      rows.filter((other) => isProminent(other) && !usedRows.has(other)),
+    );
+    return row ? { ...anchor, heading: row.text, rowIndex: rows.indexOf(row), headingRows: [row] } : anchor;
   }
 
   // Tries the destination first, then headings before plain rows, each outward from the destination.
@@ -119,7 +123,9 @@ function locateEntry(
   const labelRow = rows[index - 1];
   const hasLabel = labelRow && !usedRows.has(labelRow) && isProminent(labelRow) && LABEL.test(labelRow.text);
   const rowIndex = hasLabel ? index - 1 : index;
-  return { ...anchor, rowIndex, headingRows: rows.slice(rowIndex, index + matchAt(index)) };
+  const headingRows = rows.slice(rowIndex, index + matchAt(index));
+  const heading = MISORDERED_TITLE.test(title) ? headingRows.map((row) => row.text).join(' ') : title;
+  return { ...anchor, heading, rowIndex, headingRows };
 }
 
 /** Returns how many rows from `startIndex` spell the title; 0 if they do not. */
@@ -176,4 +182,13 @@ function findDestinationRow({ x, y }: PdfOutlineEntry, { columns, rows }: PageRo
   );
   const row = column?.rows.find(isBelow);
   return row ? rows.indexOf(row) : rows.length;
+}
+
+function findHeadingNearDestination({ x, y }: PdfOutlineEntry, headingRows: Row[]): Row | undefined {
+  if (y === null) return undefined;
+  const getDistance = (row: Row): number =>
+    (row.baseline - getUprightY(row.page.bounds, row.page.direction, x ?? 0, y)) / row.fontSize;
+  return headingRows
+    .filter((row) => getDistance(row) >= -DESTINATION_TOLERANCE && getDistance(row) <= MAX_HEADING_DISTANCE)
+    .sort((a, b) => a.baseline - b.baseline)[0];
 }

@@ -2,7 +2,7 @@
 export type QuarterTurns = 0 | 1 | 2 | 3;
 
 /** Bit flags of `PdfLine.style`. A flag is set when it applies to nearly every glyph of the line. */
-export const LINE_STYLE = { bold: 1, italic: 2, monospace: 4 } as const;
+export const LINE_STYLE = { bold: 1, monospace: 2 } as const;
 
 /** Stands for a glyph that its font does not map to Unicode, most often a ligature. */
 export const UNMAPPED_GLYPH = '\uFFFD';

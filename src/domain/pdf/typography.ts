@@ -34,7 +34,7 @@ const DEFAULT_LINE_PITCH = 1.2;
 const MAX_WRAPPED_SHORTFALL_RATIO = 0.15;
 // Texinfo's paragraph spacing, the smallest in common use, adds about 20% to the pitch.
 const MIN_SPACING_RATIO = 1.12;
-const MAX_SPACING_RATIO = 1.4;
+const MAX_SPACING_RATIO = 1.25;
 // The share of certain paragraph starts that must have an indent, or spacing, for it to be the convention.
 const MIN_INDENTED_SHARE = 0.4;
 const MIN_SPACED_SHARE = 0.75;
@@ -86,7 +86,7 @@ export async function measureTypography(
   const linePitches = new Map([...pitchesBySize].map(([size, pitches]) => [size, getMedian(pitches) ?? 0]));
   const bodyPitch = linePitches.get(Math.round(bodyFontSize)) ?? DEFAULT_LINE_PITCH * bodyFontSize;
   const jitterRatio =
-    (getQuantile(pitchesBySize.get(Math.round(bodyFontSize)) ?? [], 0.85) ?? bodyPitch) / bodyPitch;
+    (getQuantile(pitchesBySize.get(Math.round(bodyFontSize)) ?? [], 0.7) ?? bodyPitch) / bodyPitch;
   const maxPitchRatio = Math.min(MAX_SPACING_RATIO, MIN_SPACING_RATIO * jitterRatio);
   const indents = paragraphStarts
     .map(({ indent }) => indent)

@@ -1,14 +1,15 @@
 import { UNKNOWN_GLYPH } from './page-lines';
 import { getFirstWord, getLastWord, type Vocabulary } from './vocabulary';
 
-// In order of frequency, which decides when the document spells the word nowhere else.
+// In order of frequency.
 const LIGATURES = ['fi', 'ff', 'fl', 'ffi', 'ffl', 'ft', 'ti', 'tt', 'Th'];
 const UNKNOWN_GLYPH_RUN = new RegExp(`${UNKNOWN_GLYPH}+`, 'g');
-// English contexts, as "left|right", in which "fi" is not the likeliest ligature.
+// The likeliest ligature in English for the letters around it, as "left|right". The first match decides.
 const LIGATURE_CONTEXTS: [RegExp, string][] = [
   [/^(?:e|o|su|di|insu|ine|coe|tra|a)\|(?:c|n(?:it|e))/, 'ffi'],
   [/(?:^(?:e|a|o|su|di|co|bu|ine|una|indi))\|(?:e|or|air)|[aeiou]\|$/, 'ff'],
   [/\|(?:[aouy]|e[cex])/, 'fl'],
+  [/\|[a-z]/, 'fi'],
 ];
 
 /** Replaces each glyph without a Unicode value by the ligature that completes its word, or else removes it. */
@@ -20,11 +21,10 @@ export function repairUnknownGlyphs(text: string, { wordCounts }: Vocabulary): s
     // A symbol in a formula touches one variable at most.
     if (run.length > 1 || left.length + right.length < 2) return '';
     const knownLigature = LIGATURES.find((ligature) => wordCounts.has(left + ligature.toLowerCase() + right));
-    return (
-      knownLigature ??
-      LIGATURE_CONTEXTS.find(([context]) => context.test(`${left}|${right}`))?.[1] ??
-      LIGATURES[0]
-    );
+    if (knownLigature) return knownLigature;
+    // A word that is complete without the glyph stands next to a symbol.
+    if (wordCounts.has(left + right)) return '';
+    return LIGATURE_CONTEXTS.find(([context]) => context.test(`${left}|${right}`))?.[1] ?? '';
   });
   return repairedText.replace(/ {2,}/g, ' ').trim();
 }

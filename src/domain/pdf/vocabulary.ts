@@ -1,5 +1,6 @@
 import type { Checkpoint } from '../checkpoint';
 import type { Column } from './layout';
+import { UNKNOWN_GLYPH } from './page-lines';
 import { endsWithHyphenatedWord } from './text-patterns';
 
 /** The document's own spelling, which is the only dictionary that fits every language. All in lowercase. */
@@ -16,7 +17,8 @@ export interface Vocabulary {
 
 // Explicit ranges match several times faster than \p{L}: Latin, combining marks, Greek, Cyrillic, Armenian.
 const LETTERS = 'a-zß-öø-ɏ\\u0300-\\u058f\\u1e00-\\u1fff';
-const WORD = new RegExp(`[${LETTERS}]+`, 'g');
+// With its unknown glyph, a damaged word does not count as its two halves.
+const WORD = new RegExp(`[${LETTERS}${UNKNOWN_GLYPH}]+`, 'g');
 const HYPHENATED_SUFFIX = new RegExp(`[-‐][${LETTERS}]+`, 'g');
 const LAST_WORD = new RegExp(`[${LETTERS}]*$`);
 const FIRST_WORD = new RegExp(`^[${LETTERS}]*`);
