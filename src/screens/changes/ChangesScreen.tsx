@@ -60,6 +60,7 @@ export function ChangesScreen({ corpusId, exportId }: DiffTarget): ReactElement 
           ListHeaderComponent={
             <>
               {pageTitle}
+              <SectionHeader title="Chunks" />
               <Card>
                 <StatRow
                   stats={[

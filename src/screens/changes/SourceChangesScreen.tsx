@@ -46,7 +46,7 @@ function SourceChanges({ diff, source }: SourceChangesProps): ReactElement {
   const [kind, setKind] = useState(options.at(0)?.value);
   const changes = useMemo(() => source.chunkChanges.filter((change) => change.kind === kind), [source, kind]);
   return (
-    <Screen title={source.citationLabel} hasLargeTitle>
+    <Screen title="What changed" hasLargeTitle>
       <List
         data={changes}
         keyExtractor={(change) => `${change.kind}-${change.chunkIndex}`}

@@ -49,7 +49,6 @@ function BundleSummary({ bundle }: { bundle: OpenedBundle }): ReactElement {
   const { corpus, signer, fingerprint, chunkCount, byteCount, sha256, sources } = bundle;
   const isSignerKnown = signer !== 'unknown';
   const tone = isSignerKnown ? 'accent' : 'warning';
-  const date = formatDate(new Date(corpus.createdAt));
   return (
     <>
       <Hero
@@ -80,15 +79,19 @@ function BundleSummary({ bundle }: { bundle: OpenedBundle }): ReactElement {
               {corpus.description}
             </Text>
           )}
-          <Text preset="caption" color="textSecondary">
-            {`Version ${corpus.version} · ${date} · ${formatCount(chunkCount, 'chunk')} · ${formatByteCount(byteCount)}`}
-          </Text>
-          {corpus.changelog !== null && (
+        </View>
+        <Row title={`Version ${corpus.version}`} trailing={formatDate(new Date(corpus.createdAt))} />
+        {corpus.changelog !== null && (
+          <View style={styles.texts}>
+            <Text preset="caption" isStrong color="textSecondary">
+              Changelog
+            </Text>
             <Text preset="documentText" numberOfLines={MAX_TEXT_LINE_COUNT}>
               {corpus.changelog}
             </Text>
-          )}
-        </View>
+          </View>
+        )}
+        <Row title={formatCount(chunkCount, 'chunk')} trailing={formatByteCount(byteCount)} />
         <HashRow title="File hash" sha256={sha256} />
         {corpus.previousSha256 !== null && <HashRow title="Previous hash" sha256={corpus.previousSha256} />}
       </RowGroup>
@@ -97,4 +100,6 @@ function BundleSummary({ bundle }: { bundle: OpenedBundle }): ReactElement {
   );
 }
 
-const styles = StyleSheet.create({ texts: { gap: SPACING.xs, padding: SPACING.lg } });
+const styles = StyleSheet.create({
+  texts: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.md },
+});

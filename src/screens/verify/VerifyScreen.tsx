@@ -81,25 +81,24 @@ export function VerifyScreen(): ReactElement {
 
 function Failure({ error, fileName }: { error: Error; fileName: string }): ReactElement {
   return (
-    <>
-      <EmptyState
-        icon={ShieldX}
-        tone="danger"
-        title={isInvalidBundleError(error) ? 'Not valid' : 'Could not be checked'}
-        message={getErrorMessage(error)}
-      />
+    <EmptyState
+      icon={ShieldX}
+      tone="danger"
+      title={isInvalidBundleError(error) ? 'Not valid' : 'Could not be checked'}
+      message={getErrorMessage(error)}
+    >
       <Card style={styles.details}>
-        <Text preset="secondary" isStrong numberOfLines={3}>
+        <Text preset="caption" isStrong isCentered numberOfLines={3}>
           {fileName}
         </Text>
         {FIELD_ERROR_CODES.some((code) => hasErrorCode(error, code)) && (
-          <Text selectable preset="caption" color="textSecondary">
-            {`${error.message}`}
+          <Text selectable preset="caption" color="textSecondary" isCentered>
+            {error.message}
           </Text>
         )}
       </Card>
-    </>
+    </EmptyState>
   );
 }
 
-const styles = StyleSheet.create({ details: { gap: SPACING.xs } });
+const styles = StyleSheet.create({ details: { gap: SPACING.xs, padding: SPACING.md } });
