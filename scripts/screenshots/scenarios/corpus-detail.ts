@@ -61,10 +61,10 @@ export const CORPUS_DETAIL_SCENARIOS: Scenario[] = [
           createDemoEpub(title, 'Estuary Field Club; Valley Naturalists; Coastal Survey Group', ['Notes']),
         ),
       );
+      await capture('corpus-detail-long-titles', { isMainScreen: true });
       await app.press('Sort sources');
       await capture('corpus-detail-sort');
       await app.press('Import order');
-      await capture('corpus-detail-long-titles', { isMainScreen: true });
       await app.press('Filter sources');
       await app.enterText('Title, author or status', 'heron');
       await app.scrollBy(150);

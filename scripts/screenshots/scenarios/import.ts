@@ -80,15 +80,15 @@ export const IMPORT_SCENARIOS: Scenario[] = [
   {
     name: 'import-batch',
     async run(app, capture) {
-      const reports = Array.from({ length: 80 }, (_, index) =>
+      const reports = Array.from({ length: 24 }, (_, index) =>
         createDemoEpub(`Survey Report ${index + 1}`, 'Estuary Field Club', ['Findings']),
       );
       await createCorpus(app, 'Survey Archive');
       await app.chooseFiles('Import', reports);
-      await app.waitForText('80 files imported');
+      await app.waitForText('24 files imported');
       await capture('import-batch-imported', { isMainScreen: true });
       await app.press('Extract all with defaults');
-      await app.waitForText('80 sources extracted');
+      await app.waitForText('24 sources extracted');
       await capture('import-batch-extracted');
     },
   },

@@ -111,12 +111,16 @@ function UnextractedSourcesNotice({
   );
 }
 
-function LastBackupRow({ corpus: { id, lastBackupAt } }: { corpus: Corpus }): ReactElement {
+function LastBackupRow({ corpus: { id, lastBackupAt, updatedAt } }: { corpus: Corpus }): ReactElement {
   return (
     <RowGroup style={styles.backup}>
       <Row
         title={lastBackupAt === null ? 'Not backed up yet' : `Last backup ${formatRecentDate(lastBackupAt)}`}
-        subtitle="This corpus is not in your phone’s cloud backup."
+        subtitle={
+          lastBackupAt !== null && lastBackupAt >= updatedAt
+            ? 'No edits since then'
+            : 'Your latest work is only on this phone'
+        }
         leading={<Icon icon={Archive} />}
         hasChevron
         onPress={() => router.navigate(`/corpus/${id}/backup`)}

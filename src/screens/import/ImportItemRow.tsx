@@ -1,5 +1,5 @@
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../ui/Icon';
 import { IconTile } from '../../ui/IconTile';
@@ -23,14 +23,13 @@ interface ImportItemRowProps {
   onAddAnyway: () => void;
 }
 
-export function ImportItemRow({
+// Memoized, because each progress report renders the list but changes only one item.
+const ItemStatus = memo(function ItemStatus({
   item: { fileName, state },
   source,
-  onOpenExisting,
-  onAddAnyway,
-}: ImportItemRowProps): ReactElement {
+}: Pick<ImportItemRowProps, 'item' | 'source'>): ReactElement {
   const { icon, tone, text } = getImportItemDisplay(state, source);
-  const content = (
+  return (
     <>
       <IconTile icon={icon} tone={tone} size={TILE_SIZE} />
       <View style={styles.texts}>
@@ -54,12 +53,21 @@ export function ImportItemRow({
       </View>
     </>
   );
+});
 
+export function ImportItemRow({
+  item,
+  source,
+  onOpenExisting,
+  onAddAnyway,
+}: ImportItemRowProps): ReactElement {
+  const { fileName, state } = item;
+  const content = <ItemStatus item={item} source={source} />;
   if (source && canOpenSource(source) && state.status !== 'extracting') {
     return (
       <Touchable
         label={fileName}
-        accessibilityHint={text}
+        accessibilityHint={getImportItemDisplay(state, source).text}
         onPress={() => openSource(source)}
         style={styles.row}
       >
@@ -73,8 +81,12 @@ export function ImportItemRow({
       <View style={styles.row}>{content}</View>
       {state.status === 'duplicate' && (
         <View style={styles.actions}>
-          <TextButton label="Open existing" onPress={() => onOpenExisting(state.existingSource.id)} />
-          <TextButton label="Add anyway" onPress={onAddAnyway} />
+          <TextButton
+            label="Open existing"
+            preset="caption"
+            onPress={() => onOpenExisting(state.existingSource.id)}
+          />
+          <TextButton label="Add anyway" preset="caption" onPress={onAddAnyway} />
         </View>
       )}
     </>
@@ -96,6 +108,7 @@ const styles = StyleSheet.create({
     flexWrap: 'wrap',
     columnGap: SPACING.xl,
     marginTop: -SPACING.md,
+    marginRight: SPACING.lg,
     marginLeft: SPACING.lg + TILE_SIZE + SPACING.md,
   },
 });

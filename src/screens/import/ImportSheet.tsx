@@ -1,5 +1,5 @@
 import { useIsFocused } from 'expo-router';
-import { useMemo, useSyncExternalStore, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../ui/overlay/ConfirmProvider';
 import { Sheet } from '../../ui/overlay/Sheet';
@@ -12,9 +12,7 @@ import { ImportItemRow } from './ImportItemRow';
 import { ImportSheetFooter } from './ImportSheetFooter';
 import { SheetList } from './SheetList';
 import type { ImportActions } from './use-import-actions';
-
-// With more files, the row that is in progress can be out of view.
-const MAX_ITEM_COUNT_WITHOUT_TOTAL_PROGRESS = 5;
+import { useImportSnapshot } from './use-import-snapshot';
 
 interface ImportSheetProps {
   actions: ImportActions;
@@ -26,14 +24,14 @@ export function ImportSheet({ actions, overview }: ImportSheetProps): ReactEleme
   const { queue } = actions;
   const confirm = useConfirm();
   const isFocused = useIsFocused();
-  const snapshot = useSyncExternalStore(queue.subscribe, queue.getSnapshot);
+  const snapshot = useImportSnapshot(queue);
   const sourcesById = useMemo(
     () => new Map(overview.sources.map((source) => [source.id, source])),
     [overview],
   );
   const { items, activity } = snapshot;
   if (items.length === 0 || !isFocused) return null;
-  const { title, subtitle, fraction, nextStep } = summarizeImport(snapshot, sourcesById);
+  const { title, subtitle, totalFraction, nextStep } = summarizeImport(snapshot, sourcesById);
 
   async function dismissSheet(): Promise<void> {
     const canClose =
@@ -59,9 +57,7 @@ export function ImportSheet({ actions, overview }: ImportSheetProps): ReactEleme
   return (
     <Sheet isVisible title={title} subtitle={subtitle} onClose={dismissSheet}>
       <View style={styles.body}>
-        {activity !== null && items.length > MAX_ITEM_COUNT_WITHOUT_TOTAL_PROGRESS && (
-          <ProgressBar label="All files" fraction={fraction} />
-        )}
+        {totalFraction !== undefined && <ProgressBar label="All files" fraction={totalFraction} />}
         <SheetList
           items={items}
           getKey={(item) => item.id}

@@ -6,17 +6,26 @@ import { hasSavedExtraction } from '../../use-cases/sources/source-status';
 export interface ImportSummary {
   title: string;
   subtitle: string;
-  /** Of the running activity, from 0 to 1. */
-  fraction: number;
+  /** The progress of a long batch, from 0 to 1. */
+  totalFraction?: number;
   nextStep: 'cancel' | 'extract' | 'embed' | 'choose-again' | 'close';
 }
 
 type SourcesById = ReadonlyMap<string, SourceOverview>;
 
+// In a longer batch, the row that is in progress can be out of view.
+const MAX_VISIBLE_ITEM_COUNT = 5;
 const UNCHANGED_ORIGINALS_TEXT = 'Your originals are not changed.';
 
 export function getItemSource({ state }: ImportItem, sourcesById: SourcesById): SourceOverview | undefined {
   return 'sourceId' in state ? sourcesById.get(state.sourceId) : undefined;
+}
+
+function summarizeActivity(title: string, finishedCount: number, totalCount: number): ImportSummary {
+  if (totalCount <= MAX_VISIBLE_ITEM_COUNT)
+    return { title, subtitle: UNCHANGED_ORIGINALS_TEXT, nextStep: 'cancel' };
+  const subtitle = `${formatNumber(finishedCount)} of ${formatNumber(totalCount)} done`;
+  return { title, subtitle, totalFraction: finishedCount / totalCount, nextStep: 'cancel' };
 }
 
 /** Returns the Import sheet's heading and main action for the queue's state. */
@@ -33,14 +42,15 @@ export function summarizeImport(
   }).length;
 
   if (activity === 'importing') {
-    const title = `Importing ${formatCount(items.length, 'file')}`;
-    const fraction = 1 - countItems('waiting', 'importing') / items.length;
-    return { title, subtitle: UNCHANGED_ORIGINALS_TEXT, fraction, nextStep: 'cancel' };
+    const finishedCount = items.length - countItems('waiting', 'importing');
+    return summarizeActivity(`Importing ${formatCount(items.length, 'file')}`, finishedCount, items.length);
   }
   if (activity === 'extracting') {
-    const title = `Extracting ${formatCount(importedCount, 'source')}`;
-    const subtitle = `${formatNumber(extractedCount)} of ${formatNumber(importedCount)} done`;
-    return { title, subtitle, fraction: extractedCount / importedCount, nextStep: 'cancel' };
+    return summarizeActivity(
+      `Extracting ${formatCount(importedCount, 'source')}`,
+      extractedCount,
+      importedCount,
+    );
   }
 
   const problemCounts = {
@@ -58,7 +68,6 @@ export function summarizeImport(
     return {
       title: `${formatCount(importedCount, 'file')} imported`,
       subtitle,
-      fraction: 1,
       nextStep: 'extract',
     };
   }
@@ -66,18 +75,16 @@ export function summarizeImport(
     return {
       title: `${formatCount(extractedCount, 'source')} extracted`,
       subtitle,
-      fraction: 1,
       nextStep: 'embed',
     };
   }
-  if (importedCount > 0) return { title: 'Nothing was extracted', subtitle, fraction: 1, nextStep: 'close' };
+  if (importedCount > 0) return { title: 'Nothing was extracted', subtitle, nextStep: 'close' };
   if (countItems('duplicate') === items.length) {
     return {
       title: 'Already imported',
       subtitle: 'Adding a file again repeats its text in search and export.',
-      fraction: 1,
       nextStep: 'close',
     };
   }
-  return { title: 'Nothing was imported', subtitle, fraction: 1, nextStep: 'choose-again' };
+  return { title: 'Nothing was imported', subtitle, nextStep: 'choose-again' };
 }

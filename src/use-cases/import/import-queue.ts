@@ -7,7 +7,7 @@ import { cleanLine } from '../../domain/text/clean-text';
 import type { ExternalFile } from '../../platform/external-files';
 import type { AppContext } from '../app-context';
 import { saveExtraction } from '../extraction/save-extraction';
-import type { JobOptions } from '../jobs/job';
+import { createCheckpoint, type JobOptions } from '../jobs/job';
 import {
   getFailureState,
   getResultState,
@@ -31,6 +31,8 @@ export class ImportQueue {
   private snapshot: ImportQueueSnapshot = { items: [], activity: null };
   private readonly listeners = new Set<() => void>();
   private readonly mutex = new Mutex();
+  /** Lets the UI run between jobs that are each too short to yield. */
+  private readonly checkpoint = createCheckpoint();
   private readonly jobActivities: Activity[] = [];
   /** By item id. They are kept for "Add anyway". */
   private readonly duplicateFiles = new Map<string, ExternalFile>();
@@ -114,9 +116,11 @@ export class ImportQueue {
   }
 
   private runImport(itemId: string, task: ImportTask): Promise<void> {
-    const onProgress = (progress: ImportProgress): void =>
-      this.setItemState(itemId, { status: 'importing', progress });
     return this.runJob('importing', async (signal) => {
+      const onProgress = (progress: ImportProgress): void => {
+        // A cancelled read can still report its last step after the item has its result.
+        if (!signal.aborted) this.setItemState(itemId, { status: 'importing', progress });
+      };
       const state: ImportItemState = signal.aborted
         ? { status: 'cancelled' }
         : await task({ signal, onProgress }).then(getResultState, getFailureState);
@@ -153,6 +157,7 @@ export class ImportQueue {
       this.releaseWakeLock = this.context.keepAwake.acquireWakeLock();
     this.publish();
     await this.mutex.runExclusive(async () => {
+      await this.checkpoint();
       await job(signal);
       this.jobActivities.shift();
       if (this.jobActivities.length === 0) this.releaseWakeLock?.();

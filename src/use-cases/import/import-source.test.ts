@@ -173,6 +173,19 @@ describe('importSource', () => {
     await expectNothingStored();
   });
 
+  it('is cancelled while the PDF engine does not respond', async () => {
+    const controller = new AbortController();
+    jest.spyOn(context.pdfEngine, 'withDocument').mockImplementation(() => {
+      controller.abort();
+      return new Promise(() => {});
+    });
+
+    const result = importBytes(await createTextPdf(), { signal: controller.signal });
+
+    await expect(result).rejects.toMatchObject({ code: 'cancelled' });
+    await expectNothingStored();
+  });
+
   it('names the existing source for a duplicate and stores no second copy', async () => {
     await importBytes(WALDEN);
     const filesBefore = await context.fileStore.listFiles();

@@ -12,6 +12,7 @@ import { writeContentFile } from '../sources/content-file';
 import { readOriginalFile, type CoverImage } from '../sources/read-original-file';
 import { writeFile } from '../sources/write-file';
 import type { ImportProgress } from './import-progress';
+import { rejectOnAbort } from './reject-on-abort';
 
 export interface ImportedSource {
   outcome: 'imported';
@@ -28,9 +29,11 @@ export async function readSource(
 ): Promise<ImportedSource> {
   const { database } = context;
   const checkpoint = createCheckpoint(signal);
-  const { content, metadata, cover } = await readOriginalFile(context, source, checkpoint, (progress) =>
+  const reading = readOriginalFile(context, source, checkpoint, (progress) =>
     onProgress?.({ ...progress, stage: `reading-${source.kind}` }),
   );
+  // Reading writes nothing, so Cancel can abandon it rather than wait for a PDF engine that has hung.
+  const { content, metadata, cover } = await rejectOnAbort(reading, signal);
   await writeContentFile(context, source, content, checkpoint);
   if (cover) await saveCover(context, source, cover);
   await checkpoint();
