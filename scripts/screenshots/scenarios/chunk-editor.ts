@@ -63,7 +63,7 @@ export const CHUNK_EDITOR_SCENARIOS: Scenario[] = [
     async run(app, capture) {
       await createCorpus(app, 'Field Notes');
       await addSources(app, [ARABIC_EPUB, HANDBOOK_EPUB]);
-      await app.press('Corpus actions');
+      await app.press('Corpus menu');
       await app.press(/^Chunk .*range/);
       await app.press('Decrease longest chunk');
       await capture('chunk-range');

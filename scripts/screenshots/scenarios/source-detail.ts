@@ -42,7 +42,7 @@ export const SOURCE_DETAIL_SCENARIOS: Scenario[] = [
       await app.press('Increase weight');
       await capture('source-detail-set-weight');
       await app.press(/^Set weight to/);
-      await app.press('Source actions');
+      await app.press('Source menu');
       await capture('source-detail-menu');
       await app.press('Delete source');
       await capture('source-detail-delete');

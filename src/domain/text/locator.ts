@@ -2,3 +2,8 @@
 export function formatPageLocator(firstLabel: string, lastLabel: string): string {
   return firstLabel === lastLabel ? `p. ${firstLabel}` : `p. ${firstLabel}–${lastLabel}`;
 }
+
+/** False for a locator that is only a chapter's title. */
+export function isNumberedLocator(locator: string): boolean {
+  return /^(p|ch)\. /.test(locator);
+}

@@ -38,6 +38,7 @@ describe('findSentenceRanges', () => {
     ['a decimal', 'It weighs 3.14 Newtons or 12.345 Pascals.'],
     ['a lowercase continuation', '“Why?” she asked.'],
     ['a list number', '12. Preheat the oven.'],
+    ['a caption number', 'Figure 1.2. The estuary at low tide.'],
     ['a German ordinal', 'Er kam am 3. Mai an.'],
     ['a missing space', 'Open README.Debian first.'],
     ['a Japanese quotation within a sentence', '彼は「行こう。」と言った。'],

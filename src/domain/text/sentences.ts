@@ -11,7 +11,7 @@ const ABBREVIATIONS = new Set(
     'etc vs viz cf al ca approx ibid op cit loc ed eds trans vol vols pp ch chap sec sect fig figs eq eqs',
     'ref refs tab suppl dept univ inc ltd co corp bros ave blvd rd sp spp subsp var',
     'jan feb apr jun jul aug sep sept oct nov dec',
-    'mme mmes mlle mm mgr ste sra srta dra ud uds pág cap sig',
+    'mme mmes mlle mm mgr ste sra srta av dra ud uds pág cap sig',
     'bzw vgl ggf evtl sog usw inkl nr abb bd hrsg hr',
     'см им ул гг др рис стр проф напр тыс млн руб',
   ].flatMap((line) => line.split(' ')),
@@ -30,7 +30,8 @@ const CASELESS_TERMINATOR = /[؟۔।॥]/;
 const QUOTATIVE_PARTICLE = /^(?:と|って)/;
 const LAST_WORD = /[\p{L}\p{M}\d'’]*$/u;
 const INITIAL = /^\p{L}\p{M}*$/u;
-const LIST_NUMBER = /^(?:[\d.]+|[IVXivx]+)$/;
+// The number that opens a list item or a caption: "12.", "iv.", "Figure 1.2."
+const LEADING_NUMBER = /^(?:\p{Lu}\p{L}+\.?\s)?(?:[\d.]+|[IVXivx]+)$/u;
 // German writes an ordinal with a period: "am 3. Mai".
 const GERMAN_ORDINAL_NOUN =
   /^(?:Januar|Februar|März|April|Mai|Juni|Juli|August|September|Oktober|November|Dezember|Jahrhunderts?|Auflage)\b/;
@@ -48,7 +49,7 @@ function isNonTerminalPeriod(
   return (
     INITIAL.test(lastWord) ||
     ABBREVIATIONS.has(lastWord.toLowerCase()) ||
-    LIST_NUMBER.test(previousText) ||
+    LEADING_NUMBER.test(previousText) ||
     (/^\d{1,2}$/.test(lastWord) && GERMAN_ORDINAL_NOUN.test(nextText))
   );
 }

@@ -76,7 +76,6 @@ function ChunkEditor({
         renderItem={({ item }) => (
           <ParagraphItem
             item={item}
-            sectionHeading={section.heading}
             isFocused={item.chunk.firstParagraphOrdinal === focusedOrdinal}
             swipe={swipe}
             onAction={draft.applyAction}

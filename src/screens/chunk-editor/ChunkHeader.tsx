@@ -4,6 +4,7 @@ import TriangleAlert from 'lucide-react-native/icons/triangle-alert';
 import type { ReactElement } from 'react';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import type { DraftChunk } from '../../domain/chunking/draft-chunks';
+import { isNumberedLocator } from '../../domain/text/locator';
 import { Badge } from '../../ui/Badge';
 import { formatCount } from '../../ui/format';
 import { IconButton } from '../../ui/IconButton';
@@ -15,7 +16,6 @@ const MIN_TITLE_WIDTH = 64;
 
 interface ChunkHeaderProps {
   chunk: DraftChunk;
-  sectionHeading: string;
   onToggleExclusion: () => void;
 }
 
@@ -30,7 +30,7 @@ function SizeBadge({ chunk }: { chunk: DraftChunk }): ReactElement {
   return <Badge label={`${wordText} · ${chunk.size}`} tone="warning" icon={TriangleAlert} />;
 }
 
-export function ChunkHeader({ chunk, sectionHeading, onToggleExclusion }: ChunkHeaderProps): ReactElement {
+export function ChunkHeader({ chunk, onToggleExclusion }: ChunkHeaderProps): ReactElement {
   const { fontScale } = useWindowDimensions();
   return (
     <View style={styles.header}>
@@ -38,7 +38,7 @@ export function ChunkHeader({ chunk, sectionHeading, onToggleExclusion }: ChunkH
         <View style={[styles.texts, { flexBasis: MIN_TITLE_WIDTH * fontScale }]}>
           <Text role="heading" preset="caption" isTabular color="textSecondary" numberOfLines={2}>
             <Text preset="caption" isStrong color="textSecondary">{`Chunk ${chunk.ordinal + 1}`}</Text>
-            {chunk.locator !== sectionHeading && ` · ${chunk.locator}`}
+            {isNumberedLocator(chunk.locator) && ` · ${chunk.locator}`}
           </Text>
           {chunk.isChanged && (
             <Text preset="badge" color="accent">

@@ -11,20 +11,13 @@ import type { EditorItem } from './use-chunk-draft';
 
 interface ParagraphItemProps {
   item: EditorItem;
-  sectionHeading: string;
   isFocused: boolean;
   swipe: SwipeState;
   onAction: (action: EditAction) => void;
 }
 
 /** One paragraph as its slice of a chunk's card, below the control that splits or merges there. */
-export function ParagraphItem({
-  item,
-  sectionHeading,
-  isFocused,
-  swipe,
-  onAction,
-}: ParagraphItemProps): ReactElement {
+export function ParagraphItem({ item, isFocused, swipe, onAction }: ParagraphItemProps): ReactElement {
   const styles = useStyles();
   const { ordinal, row, chunk, previousChunk } = item;
   const isFirst = ordinal === chunk.firstParagraphOrdinal;
@@ -52,7 +45,7 @@ export function ParagraphItem({
           ]}
         >
           {isFirst ? (
-            <ChunkHeader chunk={chunk} sectionHeading={sectionHeading} onToggleExclusion={toggleExclusion} />
+            <ChunkHeader chunk={chunk} onToggleExclusion={toggleExclusion} />
           ) : (
             <SplitControl item={item} onPress={toggleBoundary} />
           )}

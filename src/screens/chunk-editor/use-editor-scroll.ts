@@ -1,6 +1,6 @@
-import { useReducedMotion } from 'react-native-reanimated';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useRef, useState, type RefObject } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { findNextOutOfRange, type DraftChunk } from '../../domain/chunking/draft-chunks';
 import type { EditorItem } from './use-chunk-draft';
 
@@ -18,7 +18,6 @@ export function useEditorScroll(
   initialOrdinal: number | undefined,
 ): EditorScroll {
   const listRef = useRef<FlashListRef<EditorItem>>(null);
-  const isMotionReduced = useReducedMotion();
   const [focusedOrdinal, setFocusedOrdinal] = useState(initialOrdinal);
 
   function getVisibleRange(): { startIndex: number; endIndex: number } {
@@ -30,15 +29,16 @@ export function useEditorScroll(
     return ordinal >= startIndex && ordinal <= endIndex;
   }
 
-  function scrollToRow(ordinal: number): void {
-    void listRef.current?.scrollToIndex({ index: ordinal, animated: !isMotionReduced });
+  async function scrollToRow(ordinal: number): Promise<void> {
+    const isMotionReduced = await AccessibilityInfo.isReduceMotionEnabled();
+    await listRef.current?.scrollToIndex({ index: ordinal, animated: !isMotionReduced });
   }
 
   return {
     listRef,
     focusedOrdinal,
     revealRow: (ordinal) => {
-      if (!isRowVisible(ordinal)) scrollToRow(ordinal);
+      if (!isRowVisible(ordinal)) void scrollToRow(ordinal);
     },
     jumpToOutOfRange: () => {
       // The last chunks cannot scroll to the top, so a visible focused chunk takes priority over the position.
@@ -49,7 +49,7 @@ export function useEditorScroll(
       );
       if (!chunk) return;
       setFocusedOrdinal(chunk.firstParagraphOrdinal);
-      scrollToRow(chunk.firstParagraphOrdinal);
+      void scrollToRow(chunk.firstParagraphOrdinal);
     },
   };
 }

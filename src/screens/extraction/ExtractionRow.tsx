@@ -1,6 +1,7 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getSubtreeIndexes, type TreeRow } from '../../domain/sections/section-tree';
+import { isNumberedLocator } from '../../domain/text/locator';
 import type { NoiseKind } from '../../domain/text/noise-headings';
 import { Badge } from '../../ui/Badge';
 import { CheckMark } from '../../ui/CheckMark';
@@ -60,7 +61,7 @@ export function ExtractionRow({ draft, tree, row }: ExtractionRowProps): ReactEl
             >
               {heading}
             </Text>
-            {locator !== heading && (
+            {isNumberedLocator(locator) && (
               <Text preset="caption" isTabular color="textSecondary" numberOfLines={1} style={styles.locator}>
                 {locator}
               </Text>

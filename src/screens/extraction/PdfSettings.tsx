@@ -77,7 +77,7 @@ export function PdfSettings({ draft, document }: PdfSettingsProps): ReactElement
         <Notice
           icon={ImageOff}
           title={`${formatCount(pagesWithoutText.length, 'page has', 'pages have')} no text`}
-          message={`Blank or scanned, so nothing is extracted: ${formatPageList(pagesWithoutText)}.`}
+          message={`${pagesWithoutText.length === 1 ? 'Page' : 'Pages'} ${formatPageList(pagesWithoutText)} may be blank or scanned.`}
         />
       )}
       <RecurringLinesSheet

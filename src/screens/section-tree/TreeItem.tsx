@@ -19,7 +19,7 @@ interface TreeItemProps {
 
 /** The indented frame of one section in a list. */
 export function TreeItem({ tree, row, children }: TreeItemProps): ReactElement {
-  const paddingLeft = SPACING.lg * Math.min(row.depth, MAX_INDENTED_DEPTH);
+  const paddingLeft = SPACING.md * Math.min(row.depth, MAX_INDENTED_DEPTH);
   return (
     <GroupedItem
       isFirst={row === tree.rows[0]}

@@ -14,7 +14,7 @@ import { setSectionWeights } from '../../use-cases/weights/set-section-weights';
 import { CollapseButton, TreeItem } from '../section-tree/TreeItem';
 import type { SectionTree } from '../section-tree/use-section-tree';
 import { useAppMutation } from '../shared/use-app-mutation';
-import { describeSection } from './describe-section';
+import { describeEffectiveWeight, describeSection } from './describe-section';
 import type { SectionSelection } from './use-section-selection';
 import { WeightStepper } from './WeightStepper';
 
@@ -38,6 +38,7 @@ export function SectionWeightRow({ section, tree, row, selection }: SectionWeigh
   const isSelected = selection.isSelected(row.index);
   const toggleSelected = (): void => selection.setSelected([row.index], !isSelected);
   const statusParts = describeSection(section, row.isExpanded === false);
+  const effectiveWeightText = describeEffectiveWeight(section);
 
   return (
     <TreeItem tree={tree} row={row}>
@@ -46,7 +47,9 @@ export function SectionWeightRow({ section, tree, row, selection }: SectionWeigh
           <Touchable
             role={selection.isActive ? 'checkbox' : 'button'}
             label={heading}
-            accessibilityHint={statusParts.map((part) => part.text).join(', ')}
+            accessibilityHint={[...statusParts.map((part) => part.text), effectiveWeightText]
+              .filter(Boolean)
+              .join(', ')}
             aria-checked={selection.isActive ? isSelected : undefined}
             onPress={selection.isActive ? toggleSelected : () => router.navigate(`/section/${id}`)}
             onLongPress={toggleSelected}
@@ -75,6 +78,11 @@ export function SectionWeightRow({ section, tree, row, selection }: SectionWeigh
                   </Fragment>
                 ))}
               </Text>
+              {effectiveWeightText !== null && (
+                <Text preset="caption" isTabular color="accent">
+                  {effectiveWeightText}
+                </Text>
+              )}
             </View>
             {selection.isActive && hasChunks && (
               <Badge label={formatWeight(weight)} tone={weight > DEFAULT_WEIGHT ? 'accent' : 'neutral'} />
@@ -106,8 +114,9 @@ const styles = StyleSheet.create({
     flexDirection: 'row',
     alignItems: 'center',
     gap: SPACING.md,
-    padding: SPACING.md,
+    paddingVertical: SPACING.md,
     paddingLeft: SPACING.lg,
+    paddingRight: SPACING.sm,
   },
   texts: { flex: 1, gap: 2 },
   stepper: { paddingVertical: SPACING.sm, paddingRight: SPACING.md },

@@ -105,7 +105,7 @@ function SourceDetail({ overview }: { overview: SourceOverview }): ReactElement 
     <Screen
       title={source.title}
       hasLargeTitle
-      headerRight={<IconButton label="Source actions" icon={Ellipsis} onPress={() => setOpenSheet('menu')} />}
+      headerRight={<IconButton label="Source menu" icon={Ellipsis} onPress={() => setOpenSheet('menu')} />}
       footer={renderFooter()}
     >
       <List

@@ -17,7 +17,7 @@ export function describeSection(section: SectionOverview, isCollapsed: boolean):
   const parts: StatusPart[] = [];
   const isLeftOut = included ? effectiveWeight === 0 : weight === 0;
   if (isLeftOut) parts.push({ text: 'Left out of search and export' });
-  else parts.push({ text: `${formatCount(chunkCount, 'chunk')}${hasOwnChunks ? '' : ' inside'}` });
+  else parts.push({ text: formatCount(chunkCount, 'chunk') });
 
   if (staleCount > 0) parts.push({ text: `${formatNumber(staleCount)} stale`, isWarning: true });
   if (isLeftOut) return parts;
@@ -26,7 +26,12 @@ export function describeSection(section: SectionOverview, isCollapsed: boolean):
     parts.push({ text: pendingCount === chunkCount ? 'Pending' : `${formatNumber(pendingCount)} pending` });
   if (pendingCount + staleCount === 0) parts.push({ text: 'Embedded' });
   if (excludedCount > 0) parts.push({ text: `${formatNumber(excludedCount)} excluded` });
-  if (included && effectiveWeight !== weight)
-    parts.push({ text: `${formatWeight(effectiveWeight)} with parent` });
   return parts;
+}
+
+/** Returns null unless the section's ancestors change its weight to something other than 0. */
+export function describeEffectiveWeight({ weight, effectiveWeight }: SectionOverview): string | null {
+  return effectiveWeight === weight || effectiveWeight === 0
+    ? null
+    : `${formatWeight(effectiveWeight)} with parent`;
 }
