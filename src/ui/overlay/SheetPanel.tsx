@@ -66,14 +66,18 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetPanelPro
         entering={FadeIn.duration(MOTION_DURATION_MS)}
         exiting={FadeOut.duration(MOTION_DURATION_MS)}
         style={styles.backdrop}
-      >
-        <Pressable role="button" aria-label="Dismiss" onPress={() => onClose()} style={styles.dismissArea} />
-      </Animated.View>
+      />
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-bottom}
         style={[styles.frame, { paddingTop: top + SPACING.xxl }]}
       >
+        <Pressable
+          role="button"
+          aria-label="Dismiss"
+          onPress={() => onClose()}
+          style={StyleSheet.absoluteFill}
+        />
         <Animated.View
           entering={SlideInDown.duration(MOTION_DURATION_MS)}
           exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
@@ -103,8 +107,7 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetPanelPro
 
 const useStyles = createStyles((colors) => ({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
-  dismissArea: { flex: 1 },
-  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end', pointerEvents: 'box-none' },
+  frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
   slide: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 },
   panel: {
     flexShrink: 1,
