@@ -89,6 +89,8 @@ export class ContentHandler implements Partial<Handler> {
   onopentag(qualifiedName: string, attributes: Attributes): void {
     checkNestingDepth(this.openElements.length + this.omittedDepth + 1);
     const name = getLocalName(qualifiedName);
+    // The parser reports the "]>" that ends a DOCTYPE's entity declarations as text.
+    if (name === 'html' && this.elementCount === 0) this.discardText();
     const layout = getElementLayout(name);
     const role = getElementRole(attributes);
     this.markFragment(attributes.id);
@@ -214,6 +216,10 @@ export class ContentHandler implements Partial<Handler> {
     const { isCode, stanzaId } = this.current;
     this.builder.addText(this.rawText, { prominence: this.rawProminence ?? 'plain', isCode, stanzaId });
     if (this.rawProminence !== null) this.runCount++;
+    this.discardText();
+  }
+
+  private discardText(): void {
     this.rawText = '';
     this.rawProminence = null;
   }
