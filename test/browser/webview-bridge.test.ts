@@ -78,6 +78,25 @@ describe("the phone's WebView bridge", () => {
     expect(chromiumWebViews.pages).toHaveLength(1);
   });
 
+  it('reads a file only as base64 ranges of 768 KiB', async () => {
+    const file = createStoredFile(fixtures.padded);
+    const readRange = jest.spyOn(file, 'readRange');
+    const readRangeBase64 = jest.spyOn(file, 'readRangeBase64');
+
+    await subject.engine.withDocument(
+      file,
+      async () => {},
+      async () => {},
+    );
+
+    expect(readRange).not.toHaveBeenCalled();
+    expect(readRangeBase64.mock.calls).toEqual([
+      [0, 786_432],
+      [786_432, 786_432],
+      [1_572_864, 786_432],
+    ]);
+  });
+
   it('resumes in a new WebView after the process is killed', async () => {
     const texts = await withFixture(subject, 'book', async (pdf) => {
       await killRenderProcess();

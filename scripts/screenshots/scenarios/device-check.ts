@@ -14,10 +14,10 @@ export const DEVICE_CHECK_SCENARIOS: Scenario[] = [
     name: 'device-check',
     async run(app, capture) {
       await openDeviceCheck(app);
-      await capture('idle');
+      await capture('device-check-idle');
       await app.press('Run checks');
       await app.waitForText('Everything works');
-      await capture('passed', { isMainScreen: true });
+      await capture('device-check-passed', { isMainScreen: true });
     },
   },
   {
@@ -27,12 +27,12 @@ export const DEVICE_CHECK_SCENARIOS: Scenario[] = [
       await openDeviceCheck(app);
       // The request for the model is held, then aborted.
       await app.page.route(MODEL_URL_PATTERN, async (route) => {
-        await capture('running');
+        await capture('device-check-running');
         await route.abort();
       });
       await app.press('Run checks');
       await app.waitForText('1 check failed');
-      await capture('failed');
+      await capture('device-check-failed');
     },
   },
 ];

@@ -7,7 +7,7 @@ import type { StoredFile } from '../file-store';
  * and java.net.URI rejects them on Android.
  */
 export function resolveUri(directory: Directory, path: string): string {
-  return directory.uri + path.split('/').map(encodeURIComponent).join('/');
+  return [directory.uri.replace(/\/$/, ''), ...path.split('/').map(encodeURIComponent)].join('/');
 }
 
 export function createDirectory(directory: Directory): void {

@@ -29,10 +29,15 @@ describe('Check this phone', () => {
   });
 
   it('marks the check that is running', async () => {
-    await runChecks({ pdfEngine: { withDocument: () => new Promise(() => {}) } });
+    let finishPdfCheck = () => {};
+    const pendingPdfCheck = new Promise<never>((_resolve, reject) => (finishPdfCheck = reject));
+    await runChecks({ pdfEngine: { withDocument: () => pendingPdfCheck } });
 
     expect(await screen.findByRole('progressbar', { name: 'Checking PDF reader' })).toBeOnTheScreen();
     expect(screen.getAllByText('Passed')).toHaveLength(4);
+
+    finishPdfCheck();
+    await screen.findByRole('button', { name: 'Run again' });
   });
 
   it('explains a failed check', async () => {

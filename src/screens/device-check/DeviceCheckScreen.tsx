@@ -21,13 +21,7 @@ import { formatReport } from './format-results';
 function Summary({ results }: { results: DeviceCheckResult[] }): ReactElement {
   const failureCount = results.filter((result) => result.failure).length;
   if (failureCount === 0) {
-    return (
-      <Notice
-        tone="accent"
-        title="Everything works"
-        message="This phone can import, embed, search and sign."
-      />
-    );
+    return <Notice tone="accent" title="Everything works" message="This phone passed every check." />;
   }
   return (
     <Notice
@@ -45,6 +39,7 @@ export function DeviceCheckScreen(): ReactElement {
   );
   const finalResults = job.result;
   const results = finalResults ?? job.progress ?? [];
+  const idleLabel = finalResults ? 'Run again' : 'Run checks';
 
   return (
     <Screen
@@ -60,7 +55,7 @@ export function DeviceCheckScreen(): ReactElement {
             />
           )}
           <Button
-            label={finalResults ? 'Run again' : 'Run checks'}
+            label={job.isRunning ? 'Checking…' : idleLabel}
             isLoading={job.isRunning}
             onPress={job.run}
           />
@@ -68,10 +63,14 @@ export function DeviceCheckScreen(): ReactElement {
       }
     >
       <ScrollBody gap={SPACING.lg}>
-        <Text preset="secondary" color="textSecondary">
-          Tests each part of the app on this phone with a small sample. Your corpora and your signing key are
-          not touched.
-        </Text>
+        {finalResults ? (
+          <Summary results={finalResults} />
+        ) : (
+          <Text preset="secondary" color="textSecondary">
+            Tests each part of the app on this phone with a small sample. Your corpora and your signing key
+            are not touched.
+          </Text>
+        )}
         <RowGroup>
           {DEVICE_CHECK_NAMES.map((name, index) => (
             <DeviceCheckRow
@@ -82,7 +81,6 @@ export function DeviceCheckScreen(): ReactElement {
             />
           ))}
         </RowGroup>
-        {finalResults && <Summary results={finalResults} />}
       </ScrollBody>
     </Screen>
   );

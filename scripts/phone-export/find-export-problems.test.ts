@@ -1,0 +1,24 @@
+import { findExportProblems, REQUIRED_ASSET_PATHS, type PlatformExport } from './find-export-problems';
+
+const VALID_EXPORT: PlatformExport = {
+  bundle: Buffer.from('c61fbc03c103191f00', 'hex'),
+  modulePaths: ['/index.ts', '/src/AppRoot.tsx', '/node_modules/library/scripts/index.js'],
+  assetPaths: REQUIRED_ASSET_PATHS,
+};
+
+describe('findExportProblems', () => {
+  it('accepts a valid export', () => {
+    expect(findExportProblems(VALID_EXPORT)).toEqual([]);
+  });
+
+  it.each<[Partial<PlatformExport>, string]>([
+    [{ bundle: Buffer.from('var __DEV__') }, 'The bundle is not Hermes bytecode'],
+    [{ modulePaths: [] }, 'The source map does not list /index.ts'],
+    [{ assetPaths: REQUIRED_ASSET_PATHS.slice(1) }, 'assets/model/encoder.onnx is missing'],
+    [{ modulePaths: ['/index.ts', '/dev/index.ts'] }, '/dev/index.ts is for development only'],
+    [{ modulePaths: ['/index.ts', '/src/app/a.test.tsx'] }, '/src/app/a.test.tsx is for development only'],
+    [{ assetPaths: [...REQUIRED_ASSET_PATHS, 'test/a.png'] }, 'test/a.png is for development only'],
+  ])('reports problem %#', (changes, expectedProblem) => {
+    expect(findExportProblems({ ...VALID_EXPORT, ...changes })).toEqual([expectedProblem]);
+  });
+});
