@@ -39,7 +39,7 @@ export function EmbedStatus({ description, progress }: EmbedStatusProps): ReactE
     <View style={styles.container}>
       <ProgressRing label="Embedding" fraction={fraction} valueText={valueText} color={color}>
         {icon ? (
-          <Icon icon={icon} color={color} size={56} />
+          <Icon icon={icon} color={color} size={48} />
         ) : (
           <Text
             preset="largeTitle"

@@ -66,7 +66,14 @@ export function ProgressRing({
 }
 
 const styles = StyleSheet.create({
-  ring: { width: SIZE, height: SIZE, alignItems: 'center', justifyContent: 'center', padding: SPACING.xxl },
+  ring: {
+    width: SIZE,
+    height: SIZE,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: SPACING.xs,
+    padding: SPACING.xxl,
+  },
   // An SVG circle starts at three o'clock.
   drawing: { position: 'absolute', top: 0, left: 0, transform: [{ rotate: '-90deg' }] },
 });

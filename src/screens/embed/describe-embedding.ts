@@ -37,13 +37,12 @@ export function describeEmbedding(job: EmbeddingJob, unembeddedCount: number): E
     return {
       phase: 'finished',
       title: 'Everything is embedded',
-      message: 'Try a search, or export a signed version.',
+      message: 'Ready to search and export.',
     };
   }
   if (job.error) return describeFailure(job.error);
   if (job.isCancelled) {
-    const message = `Finished chunks were kept. ${formatCount(unembeddedCount, 'chunk')} to go.`;
-    return { phase: 'cancelled', title: 'Embedding cancelled', message };
+    return { phase: 'cancelled', title: 'Embedding cancelled', message: 'Finished chunks were kept.' };
   }
   return {
     phase: 'idle',

@@ -9,7 +9,7 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
 
-const EXCERPT_LENGTH = 100;
+const EXCERPT_LENGTH = 60;
 
 const DIRECTIONS = {
   previous: { label: 'Previous chunk', icon: ChevronUp, getExcerpt: getTrailingExcerpt },

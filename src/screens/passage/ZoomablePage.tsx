@@ -10,7 +10,8 @@ import { DARK_COLORS } from '../../ui/theme/colors';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createStyles } from '../../ui/theme/theme';
 import type { RenderedPage } from '../../use-cases/passage/render-source-pages';
-import { usePageZoom, type Size } from './use-page-zoom';
+import type { Size } from './page-transform';
+import { usePageZoom } from './use-page-zoom';
 
 const PAGE_MARGIN = SPACING.md;
 const BUTTON_ZOOM_FACTOR = 1.5;
@@ -44,7 +45,7 @@ export function ZoomablePage({ page, highlightBoxes }: ZoomablePageProps): React
   const styles = useStyles();
   const [viewportSize, setViewportSize] = useState<Size>({ width: 0, height: 0 });
   const pageSize = fitPage(viewportSize, page.aspectRatio);
-  const { gesture, animatedStyle, zoomToPoint } = usePageZoom(viewportSize, pageSize);
+  const { gesture, animatedStyle, zoomToPoint } = usePageZoom({ viewportSize, pageSize });
   const [left, top, right, bottom] = highlightBoxes[0];
   const passageCenter = { x: (left + right) / 2, y: (top + bottom) / 2 };
   return (

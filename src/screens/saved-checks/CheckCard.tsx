@@ -11,6 +11,7 @@ import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
 import type { CheckResult, DropReason } from '../../use-cases/saved-checks/run-saved-checks';
+import { openPassage } from '../passage/open-passage';
 import { CitationLine } from '../search/CitationLine';
 import { SEARCH_MODE_LABELS } from '../search/search-mode-labels';
 
@@ -33,8 +34,7 @@ export function CheckCard({ result, onDelete }: CheckCardProps): ReactElement {
   const isFound = typeof outcome === 'number';
 
   function openPassageOrSource(): void {
-    if (chunk)
-      router.navigate({ pathname: '/passage/[chunkId]', params: { chunkId: chunk.id, query, mode } });
+    if (chunk) openPassage({ chunkId: chunk.id, query, mode });
     else router.navigate(`/source/${source.id}`);
   }
   return (

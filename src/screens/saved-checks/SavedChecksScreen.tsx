@@ -42,7 +42,7 @@ export function SavedChecksScreen({ corpusId }: { corpusId: string }): ReactElem
           <EmptyState
             icon={ListChecks}
             title="No saved checks yet"
-            message="Search, open the passage you expected and choose Save as check. You will then see when an edit pushes it out of the top 10."
+            message="Open a search result and choose Save as check. If a later edit pushes that passage out of the top 10, you will see it here."
           >
             <Button
               label="Go to Search Test"

@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 import { DEFAULT_WEIGHT } from '../../domain/weights/weights';
 import { Badge } from '../../ui/Badge';
 import { Card } from '../../ui/Card';
@@ -11,6 +11,9 @@ import { Touchable } from '../../ui/Touchable';
 import type { SearchResult } from '../../use-cases/search/search-corpus';
 import { CitationLine } from './CitationLine';
 import { HighlightedText, joinSegments } from './HighlightedText';
+
+// On a narrower screen, at the default font scale, the figures leave no room for the score bar.
+const MIN_WIDTH_WITH_BAR = 360;
 
 interface ResultCardProps {
   result: SearchResult;
@@ -25,6 +28,7 @@ function formatScore(score: number): string {
 
 export function ResultCard({ result, rank, onPress }: ResultCardProps): ReactElement {
   const styles = useStyles();
+  const { width, fontScale } = useWindowDimensions();
   const { chunk, score, similarity, weight, snippet } = result;
   const similarityText = `Similarity ${formatScore(similarity)}`;
   const weightText = `Weight ${formatWeight(weight)}`;
@@ -45,9 +49,11 @@ export function ResultCard({ result, rank, onPress }: ResultCardProps): ReactEle
             {formatScore(score)}
           </Text>
           <View style={styles.meter}>
-            <View style={styles.track}>
-              <View style={[styles.bar, { width: `${scoreFraction * 100}%` }]} />
-            </View>
+            {width >= MIN_WIDTH_WITH_BAR * fontScale && (
+              <View style={styles.track}>
+                <View style={[styles.bar, { width: `${scoreFraction * 100}%` }]} />
+              </View>
+            )}
           </View>
           <Text preset="caption" isTabular color="textSecondary">
             {similarityText}

@@ -14,12 +14,12 @@ import { Skeleton } from '../../ui/Skeleton';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import type { SearchInput } from '../../use-cases/search/search-corpus';
+import { openPassage } from '../passage/open-passage';
 import { ResultCard } from './ResultCard';
 import type { Search } from './use-search';
 
 const MODE_EXPLANATIONS: Record<SearchMode, string> = {
-  semantic:
-    'Finds passages about the same idea, even in other words. Readers of your bundle get these scores.',
+  semantic: 'Finds passages about the same idea, even when they use other words.',
   hybrid:
     'Also rewards the exact words, which helps with names, rare terms and languages other than English.',
 };
@@ -52,13 +52,7 @@ export function SearchResults({
     );
   }
   if (query === '') {
-    return (
-      <SearchMessage
-        icon={TextSearch}
-        title="Ask what a reader would ask"
-        message={MODE_EXPLANATIONS[mode]}
-      />
-    );
+    return <SearchMessage icon={TextSearch} title="Search like a reader" message={MODE_EXPLANATIONS[mode]} />;
   }
   if (!search.data?.query) return <Skeleton />;
 
@@ -83,9 +77,9 @@ export function SearchResults({
     );
   }
 
-  function openPassage(chunkId: string): void {
+  function openResult(chunkId: string): void {
     Keyboard.dismiss();
-    router.navigate({ pathname: '/passage/[chunkId]', params: { chunkId, query: searchedQuery, mode } });
+    openPassage({ chunkId, query: searchedQuery, mode });
   }
   return (
     <>
@@ -104,7 +98,7 @@ export function SearchResults({
           key={result.chunk.id}
           result={result}
           rank={index + 1}
-          onPress={() => openPassage(result.chunk.id)}
+          onPress={() => openResult(result.chunk.id)}
         />
       ))}
     </>
