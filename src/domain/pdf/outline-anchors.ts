@@ -99,7 +99,7 @@ function locateEntry(
   if (title === '' || PLACEHOLDER_TITLE.test(title)) {
     const row = findHeadingNearDestination(
       entry,
-      rows.filter((other) => isProminent(other) && !usedRows.has(other)),
+      rows.filter((other) => isLargerSize(other.fontSize, bodyFontSize) && !usedRows.has(other)),
     );
     return row ? { ...anchor, heading: row.text, rowIndex: rows.indexOf(row), headingRows: [row] } : anchor;
   }
