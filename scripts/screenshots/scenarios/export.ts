@@ -1,5 +1,5 @@
 import type { AppDriver } from '../../browser/app-driver';
-import { addSources, createCorpus, embedCorpus, exportCorpus } from '../../browser/flows';
+import { addSources, createCorpus, embedCorpus, exportCorpus, importDocument } from '../../browser/flows';
 import { fillStorage, stallFileReads } from '../../browser/storage-faults';
 import { HEDGEROW_EPUB, MARSH_EPUB } from '../demo-documents';
 import type { Scenario } from '../scenario';
@@ -32,14 +32,22 @@ export const EXPORT_SCENARIOS: Scenario[] = [
       await capture('export-blocked-no-sources');
       await app.press('Import a PDF or EPUB');
 
-      await addSources(app, [HEDGEROW_EPUB]);
+      await importDocument(app, HEDGEROW_EPUB);
+      await app.getControl('Save').waitFor();
+      await app.goBack();
+      await app.press('Export');
+      await app.waitForText('No chunks yet');
+      await capture('export-blocked-no-chunks');
+      await app.press('Go to sources');
+
+      await addSources(app, [MARSH_EPUB]);
       await app.press('Export');
       await app.waitForText('Embed before you export');
       await capture('export-blocked-unembedded', { isMainScreen: true });
       await app.goBack();
 
       await embedCorpus(app);
-      await app.press('Hedgerows');
+      await app.press('A Year on the Salt Marsh');
       await app.press('Source actions');
       await app.press('Set weight for the whole source');
       await app.press('Decrease weight');

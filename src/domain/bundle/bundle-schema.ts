@@ -9,6 +9,8 @@ export const EMBEDDING_BYTE_COUNT = EMBEDDING_DIMENSION * Float32Array.BYTES_PER
 export const EMBEDDING_BASE64_LENGTH = (EMBEDDING_BYTE_COUNT / 3) * 4;
 
 const MAX_PROBLEM_LENGTH = 200;
+// Testing this first skips the much slower Unicode-mode search for most text.
+const ANY_SURROGATE = /[\ud800-\udfff]/;
 // In Unicode mode the range matches only a surrogate that is not part of a pair.
 const LONE_SURROGATE = new RegExp('[\\ud800-\\udfff]', 'u');
 const UTC_TIME = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d(\.\d+)?Z$/;
@@ -16,6 +18,10 @@ const BASE64_CHARACTERS = /^[A-Za-z0-9+/]*$/;
 // The last character before the padding has unused bits, which must be zero for a value to have one encoding.
 const BASE64_OF_32_BYTES = /^[A-Za-z0-9+/]{42}[AEIMQUYcgkosw048]=$/;
 const BASE64_OF_64_BYTES = /^[A-Za-z0-9+/]{85}[AQgw]==$/;
+
+function isWellFormed(value: string): boolean {
+  return !ANY_SURROGATE.test(value) || !LONE_SURROGATE.test(value);
+}
 
 function isFiniteEmbedding(base64: string): boolean {
   if (base64.length !== EMBEDDING_BASE64_LENGTH || !BASE64_CHARACTERS.test(base64)) return false;
@@ -33,9 +39,7 @@ function createPredicate(expected: string, isValid: (value: string) => boolean) 
     isValid(value) || traversal.reject({ expected, actual: '' });
 }
 
-const text = type.string.narrow(
-  createPredicate('free of unpaired surrogates', (value) => !LONE_SURROGATE.test(value)),
-);
+const text = type.string.narrow(createPredicate('free of unpaired surrogates', isWellFormed));
 const optionalText = text.or('null');
 const sha256Hex = type(/^[0-9a-f]{64}$/).describe('64 lowercase hex digits');
 const utcTime = type.string.narrow(

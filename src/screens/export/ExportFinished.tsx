@@ -29,7 +29,7 @@ export function ExportFinished({ corpusExport, onShare }: ExportFinishedProps): 
           <Button
             label="View History"
             variant="muted"
-            onPress={() => router.replace(`/corpus/${corpusId}/history`)}
+            onPress={() => router.dismissTo(`/corpus/${corpusId}/history`)}
           />
           <Button label="Share again" icon={Share} onPress={onShare} />
         </>

@@ -142,6 +142,15 @@ describe('exporting', () => {
     ]);
   });
 
+  it('leads to the new version in History', async () => {
+    await renderExport();
+    await exportAndWait();
+
+    await press('View History');
+
+    expect(await screen.findByLabelText('Version 1: Verified')).toBeOnTheScreen();
+  });
+
   it('exports once for a double tap', async () => {
     const { context, corpusId } = await renderExport();
     const button = await screen.findByRole('button', { name: 'Sign and export', disabled: false });
