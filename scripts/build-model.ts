@@ -5,6 +5,7 @@ import path from 'node:path';
 import { buildEncoderModel } from './build-model/encoder-graph';
 import { buildScorerModel } from './build-model/scorer-graph';
 import { readWordVectors } from './build-model/spacy-vocabulary';
+import { buildStemVectors } from './build-model/stem-vectors';
 import { buildTermTable } from './build-model/term-table';
 
 const OUTPUT_DIRECTORY = 'assets/model';
@@ -21,7 +22,7 @@ if (vocabDirectory === undefined) {
   process.exit(2);
 }
 
-const entries = buildTermTable(readWordVectors(vocabDirectory));
-writeAsset('vocabulary.txt', entries.map(({ term }) => term).join('\n'));
-writeAsset('encoder.onnx', buildEncoderModel(entries));
+const table = buildTermTable(buildStemVectors(readWordVectors(vocabDirectory)));
+writeAsset('vocabulary.txt', table.map(({ term }) => term).join('\n'));
+writeAsset('encoder.onnx', buildEncoderModel(table));
 writeAsset('scorer.onnx', buildScorerModel());

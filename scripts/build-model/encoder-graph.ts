@@ -1,73 +1,63 @@
 import { EMBEDDING_DIMENSION } from '../../src/domain/embedding/embedder';
-import { HASH_BYTE_COUNT } from '../../src/domain/embedding/term-hash';
+import { CODE_BLOCK_COUNT } from '../../src/domain/embedding/term-hash';
+import { CODEBOOK, TERM_VECTOR_NORM } from './codebook';
 import { DataType, GraphBuilder } from './graph-builder';
-import { addConjugateGradient, addRowNormalization } from './graph-math';
-import { WORD_VECTOR_DIMENSION } from './spacy-vocabulary';
+import { addConjugateGradient, addInt8Lookup, addNormalization, addScaledSum } from './graph-math';
 import type { TermEntry } from './term-table';
-import { quantizeVector } from './vector-math';
+import { addTermWeights } from './term-weights-graph';
 
-const SIF_CONSTANT = 3e-4;
-const LEXICAL_SHARE = 0.4;
-const RIDGE = 2;
-const ITERATION_COUNT = 8;
+// A query has few terms, so it can fit its weights more closely, and a repeated query term counts for more.
+const RIDGE = { chunk: 2, query: 0.5 };
+const COUNT_EXPONENT = { chunk: 0.45, query: 0.75 };
+// More iterations do not change retrieval quality.
+const ITERATION_COUNT = 3;
 
-function addSemanticVectors(graph: GraphBuilder, entries: readonly TermEntry[], termRows: string): string {
-  // The extra last row, for unknown terms, is zero.
-  const values = new Int8Array((entries.length + 1) * EMBEDDING_DIMENSION);
-  entries.forEach(({ vector }, row) => values.set(quantizeVector(vector), row * WORD_VECTOR_DIMENSION));
-  const rowCount = entries.length + 1;
-  const table = graph.addConstant(
-    DataType.INT8,
-    [rowCount, WORD_VECTOR_DIMENSION],
-    values.subarray(0, rowCount * WORD_VECTOR_DIMENSION),
-  );
-  const rows = graph.addNode('Cast', [graph.addNode('Gather', [table, termRows])], { to: DataType.FLOAT });
-  return graph.addNode('Pad', [
-    graph.addNode('Mul', [addRowNormalization(graph, rows), graph.addScalar(Math.sqrt(1 - LEXICAL_SHARE))]),
-    graph.addIntegers(0, 0, 0, EMBEDDING_DIMENSION - WORD_VECTOR_DIMENSION),
+/** Returns the [terms, 384] matrix of term vectors: a term's blocks in `table`, or else its blocks in CODEBOOK. */
+function addTermMatrix(
+  graph: GraphBuilder,
+  table: readonly TermEntry[],
+  termRows: string,
+  codeRows: string,
+): string {
+  const blocks = [...CODEBOOK, ...table.flatMap((entry) => entry.blocks)];
+  const termRowColumn = graph.addNode('Unsqueeze', [termRows, graph.addInt64s(1)]);
+  const firstTermBlockRows = Array.from({ length: CODE_BLOCK_COUNT }, (_, index) => CODEBOOK.length + index);
+  const tableBlockRows = graph.addNode('Add', [
+    graph.addNode('Mul', [termRowColumn, graph.addInt32s(CODE_BLOCK_COUNT)]),
+    graph.addInt32s(...firstTermBlockRows),
+  ]);
+  const isKnown = graph.addNode('Less', [termRowColumn, graph.addInt32s(table.length)]);
+  const blockRows = graph.addNode('Where', [isKnown, tableBlockRows, codeRows]);
+  return graph.addNode('Reshape', [
+    addInt8Lookup(graph, blocks, blockRows),
+    graph.addInt64s(-1, EMBEDDING_DIMENSION),
   ]);
 }
 
-function addLexicalVectors(graph: GraphBuilder, hashBytes: string): string {
-  const magnitude = Math.sqrt(LEXICAL_SHARE / EMBEDDING_DIMENSION);
-  const signs = Float32Array.from({ length: 256 * 8 }, (_, index) =>
-    ((index >> 3) >> (index & 7)) & 1 ? magnitude : -magnitude,
-  );
-  const rows = graph.addNode('Gather', [
-    graph.addConstant(DataType.FLOAT, [256, 8], signs),
-    graph.addNode('Cast', [hashBytes], { to: DataType.INT32 }),
-  ]);
-  return graph.addNode('Reshape', [rows, graph.addIntegers(-1, EMBEDDING_DIMENSION)]);
-}
-
-export function buildEncoderModel(entries: readonly TermEntry[]): Uint8Array {
+/**
+ * Returns the ONNX model that embeds one text. With term vectors E and term weights y, the embedding is the
+ * normalized solution x of (EᵀE + ridge I) x = Eᵀy: its dot product with each term vector approximates that
+ * term's weight, with less interference between terms than in the weighted sum Eᵀy.
+ */
+export function buildEncoderModel(table: readonly TermEntry[]): Uint8Array {
   const graph = new GraphBuilder();
   const termRows = graph.addInput('term_rows', DataType.INT32, ['terms']);
   const termCounts = graph.addInput('term_counts', DataType.FLOAT, ['terms']);
-  const hashBytes = graph.addInput('hash_bytes', DataType.UINT8, ['terms', HASH_BYTE_COUNT]);
+  const codeRows = graph.addInput('code_rows', DataType.INT32, ['terms', CODE_BLOCK_COUNT]);
+  const isQuery = graph.addInput('is_query', DataType.INT32, [1]);
+  const addParameter = ({ chunk, query }: { chunk: number; query: number }): string =>
+    graph.addNode('Gather', [graph.addFloats([chunk, query]), isQuery]);
 
-  const termMatrix = addRowNormalization(
-    graph,
-    graph.addNode('Add', [addSemanticVectors(graph, entries, termRows), addLexicalVectors(graph, hashBytes)]),
-  );
-  const weights = Float32Array.from([
-    ...entries.map(({ frequency }) => SIF_CONSTANT / (SIF_CONSTANT + frequency)),
-    1,
-  ]);
-  const targets = graph.addNode('Mul', [
-    graph.addNode('Gather', [graph.addConstant(DataType.FLOAT, [weights.length], weights), termRows]),
-    graph.addNode('Sqrt', [termCounts]),
-  ]);
-  const addProduct = (vector: string): string =>
-    graph.addNode('Add', [
-      graph.addNode('MatMul', [graph.addNode('Gemm', [vector, termMatrix], { transB: 1 }), termMatrix]),
-      graph.addNode('Mul', [vector, graph.addScalar(RIDGE)]),
-    ]);
-  const weightedSum = graph.addNode('MatMul', [
-    graph.addNode('Unsqueeze', [targets, graph.addIntegers(0)]),
-    termMatrix,
-  ]);
+  const termMatrix = addTermMatrix(graph, table, termRows, codeRows);
+  const termWeights = addTermWeights(graph, table, termRows, termCounts, addParameter(COUNT_EXPONENT));
+  // RIDGE is stated for unit term vectors.
+  const ridge = graph.addNode('Mul', [addParameter(RIDGE), graph.addScalar(TERM_VECTOR_NORM ** 2)]);
+  const addProduct = (vector: string): string => {
+    const termScores = graph.addNode('Gemm', [vector, termMatrix], { transB: 1 });
+    return addScaledSum(graph, graph.addNode('MatMul', [termScores, termMatrix]), ridge, vector);
+  };
+  const weightedSum = graph.addNode('MatMul', [termWeights, termMatrix]);
   const solution = addConjugateGradient(graph, addProduct, weightedSum, ITERATION_COUNT);
-  graph.setFloatOutput('embedding', addRowNormalization(graph, solution), [1, EMBEDDING_DIMENSION]);
+  graph.setFloatOutput('embedding', addNormalization(graph, solution), [1, EMBEDDING_DIMENSION]);
   return graph.encodeModel('encoder');
 }

@@ -30,19 +30,34 @@ export class GraphBuilder {
     return name;
   }
 
-  addConstant(dataType: onnx.TensorProto.DataType, dims: number[], data: ArrayBufferView): string {
+  private addConstant(dataType: onnx.TensorProto.DataType, dims: number[], data: ArrayBufferView): string {
     const name = `constant_${this.constants.length}`;
     const rawData = new Uint8Array(data.buffer, data.byteOffset, data.byteLength);
     this.constants.push({ name, dataType, dims, rawData });
     return name;
   }
 
+  addFloats(values: readonly number[]): string {
+    return this.addConstant(DataType.FLOAT, [values.length], Float32Array.from(values));
+  }
+
   addScalar(value: number): string {
     return this.addConstant(DataType.FLOAT, [], Float32Array.of(value));
   }
 
+  addInt8Matrix(rows: readonly ArrayLike<number>[]): string {
+    const columnCount = rows[0].length;
+    const values = new Int8Array(rows.length * columnCount);
+    rows.forEach((row, index) => values.set(row, index * columnCount));
+    return this.addConstant(DataType.INT8, [rows.length, columnCount], values);
+  }
+
+  addInt32s(...values: number[]): string {
+    return this.addConstant(DataType.INT32, [values.length], Int32Array.from(values));
+  }
+
   /** Adds the int64 list that operators take as a shape or as axes. */
-  addIntegers(...values: number[]): string {
+  addInt64s(...values: number[]): string {
     return this.addConstant(DataType.INT64, [values.length], BigInt64Array.from(values, BigInt));
   }
 

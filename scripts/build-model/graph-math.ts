@@ -1,4 +1,4 @@
-import type { GraphBuilder } from './graph-builder';
+import { DataType, type GraphBuilder } from './graph-builder';
 
 const MIN_DIVISOR = 1e-20;
 
@@ -12,12 +12,27 @@ function addSafeDivision(graph: GraphBuilder, dividend: string, divisor: string)
 }
 
 /** Returns `base + scale * vector`. */
-function addScaledSum(graph: GraphBuilder, base: string, scale: string, vector: string): string {
+export function addScaledSum(graph: GraphBuilder, base: string, scale: string, vector: string): string {
   return graph.addNode('Add', [base, graph.addNode('Mul', [scale, vector])]);
 }
 
-export function addRowNormalization(graph: GraphBuilder, matrix: string): string {
-  return graph.addNode('LpNormalization', [matrix], { axis: 1, p: 2 });
+/** Returns the `rows` of an int8 `table`, as floats. */
+export function addInt8Lookup(
+  graph: GraphBuilder,
+  table: readonly ArrayLike<number>[],
+  rows: string,
+): string {
+  return graph.addNode('Cast', [graph.addNode('Gather', [graph.addInt8Matrix(table), rows])], {
+    to: DataType.FLOAT,
+  });
+}
+
+export function addNormalization(graph: GraphBuilder, rowVector: string): string {
+  return addSafeDivision(
+    graph,
+    rowVector,
+    graph.addNode('Sqrt', [addDotProduct(graph, rowVector, rowVector)]),
+  );
 }
 
 /**

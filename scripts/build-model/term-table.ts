@@ -1,52 +1,37 @@
-import { foldText, stemWord } from '../../src/domain/embedding/words';
-import { WORD_VECTOR_DIMENSION, type WordVector } from './spacy-vocabulary';
-import { addScaled, normalizeVector } from './vector-math';
-import { fitWhitening } from './whitening';
+import { getCodeBlocks } from './codebook';
+import type { StemVector } from './stem-vectors';
+import { STOP_LISTS } from './stop-lists';
+import { createStemBlocks } from './term-vector';
 
-const TERM_COUNT = 50_000;
-// Rarer terms have noisy vectors, so they do not contribute to the mean and covariance.
-const WHITENING_SAMPLE_COUNT = 10_000;
-// The source has ranks but no counts. Zipf-Mandelbrot's law gives frequency = 1 / (rank + offset).
-const ZIPF_RANK_OFFSET = 10;
+// Smooth inverse frequency: a stem of this frequency has half the weight of a rare one.
+const HALF_WEIGHT_FREQUENCY = 5e-4;
+// GloVe gives specific words longer vectors than general ones. This norm leaves the weight unchanged.
+const REFERENCE_NORM = 6.5;
+const NORM_EXPONENT = 0.4;
+
+/** The weight of a term without a GloVe vector. */
+export const DEFAULT_TERM_WEIGHT = 1;
 
 export interface TermEntry {
   term: string;
-  /** The estimated fraction of English words that have this stem. */
-  frequency: number;
-  vector: Float64Array;
+  /** The term vector, in CODE_BLOCK_COUNT blocks. */
+  blocks: Int8Array[];
+  weight: number;
 }
 
-/** Sums the frequencies and the frequency-weighted vectors of the words that share a stem. */
-function groupByStem(wordVectors: readonly WordVector[]): TermEntry[] {
-  const entryByTerm = new Map<string, TermEntry>();
-  wordVectors.forEach(({ word, vector }, rank) => {
-    const foldedWord = foldText(word);
-    if (!/^[a-z0-9]+$/.test(foldedWord)) return;
-    const term = stemWord(foldedWord);
-    const frequency = 1 / (rank + ZIPF_RANK_OFFSET);
-    const entry = entryByTerm.get(term) ?? {
-      term,
-      frequency: 0,
-      vector: new Float64Array(WORD_VECTOR_DIMENSION),
-    };
-    entry.frequency += frequency;
-    addScaled(entry.vector, vector, frequency);
-    entryByTerm.set(term, entry);
+function getStemWeight({ frequency, sourceNorm }: StemVector): number {
+  const frequencyWeight = HALF_WEIGHT_FREQUENCY / (HALF_WEIGHT_FREQUENCY + frequency);
+  return frequencyWeight * (sourceNorm / REFERENCE_NORM) ** NORM_EXPONENT;
+}
+
+/** Returns the English stems and the stop terms of every language, sorted by UTF-16 code unit. */
+export function buildTermTable(stemVectors: readonly StemVector[]): TermEntry[] {
+  const stemVectorByTerm = new Map(stemVectors.map((stemVector) => [stemVector.stem, stemVector]));
+  const stopTerms = STOP_LISTS.flatMap((stopList) => [...stopList]);
+  return [...new Set([...stemVectorByTerm.keys(), ...stopTerms])].sort().map((term) => {
+    const stemVector = stemVectorByTerm.get(term);
+    return stemVector === undefined
+      ? { term, blocks: getCodeBlocks(term), weight: DEFAULT_TERM_WEIGHT }
+      : { term, blocks: createStemBlocks(stemVector), weight: getStemWeight(stemVector) };
   });
-  return [...entryByTerm.values()];
-}
-
-/** Returns the most frequent stems, most frequent first, with whitened vectors. */
-export function buildTermTable(wordVectors: readonly WordVector[]): TermEntry[] {
-  const allEntries = groupByStem(wordVectors).sort((left, right) => right.frequency - left.frequency);
-  const totalFrequency = allEntries.reduce((sum, entry) => sum + entry.frequency, 0);
-  const entries = allEntries.slice(0, TERM_COUNT);
-  const whitenVector = fitWhitening(
-    entries.slice(0, WHITENING_SAMPLE_COUNT).map(({ vector }) => normalizeVector(vector)),
-  );
-  return entries.map(({ term, frequency, vector }) => ({
-    term,
-    frequency: frequency / totalFrequency,
-    vector: whitenVector(normalizeVector(vector)),
-  }));
 }

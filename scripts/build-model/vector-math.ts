@@ -1,4 +1,4 @@
-export function computeDotProduct(left: Float64Array, right: Float64Array): number {
+export function computeDotProduct(left: ArrayLike<number>, right: ArrayLike<number>): number {
   let sum = 0;
   for (let index = 0; index < left.length; index++) sum += left[index] * right[index];
   return sum;
@@ -9,13 +9,16 @@ export function addScaled(target: Float64Array, source: ArrayLike<number>, scale
   for (let index = 0; index < target.length; index++) target[index] += scale * source[index];
 }
 
+export function computeNorm(vector: ArrayLike<number>): number {
+  return Math.sqrt(computeDotProduct(vector, vector));
+}
+
 export function normalizeVector(vector: Float64Array): Float64Array {
-  const norm = Math.sqrt(computeDotProduct(vector, vector));
+  const norm = computeNorm(vector);
   return vector.map((value) => value / norm);
 }
 
-/** Scales `vector` so that its largest magnitude is 127, and rounds it. */
-export function quantizeVector(vector: Float64Array): Int8Array {
-  const maxMagnitude = Math.max(...vector.map(Math.abs));
-  return new Int8Array(vector.map((value) => Math.round((127 * value) / maxMagnitude)));
+/** Returns `scale * vector`, rounded and clamped to int8. */
+export function quantizeVector(vector: Float64Array, scale: number): Int8Array {
+  return new Int8Array(vector.map((value) => Math.max(-127, Math.min(127, Math.round(scale * value)))));
 }

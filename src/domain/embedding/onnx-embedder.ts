@@ -1,40 +1,28 @@
-import type { Embedder, TokenizedText } from './embedder';
-import { memoizeBounded } from './memoize-bounded';
+import { EMBEDDING_DIMENSION, type Embedder, type TokenizedText } from './embedder';
 import { createModelLoader } from './model-loader';
 import type { OnnxRuntime } from './onnx-runtime';
 import { getFloatOutput } from './onnx-tensors';
-import { createHashBytes, HASH_BYTE_COUNT } from './term-hash';
+import { createTermEncoder } from './term-encoder';
+import { CODE_BLOCK_COUNT } from './term-hash';
 
-const MODEL_NAME = 'glove-ridge-384-r1';
+// Raise the revision whenever the model files, the tokenizer or the term hash change.
+const MODEL_NAME = 'glove-ridge-384-r2';
 
 export function createOnnxEmbedder(runtime: OnnxRuntime): Embedder {
   const loadEncoder = createModelLoader(async () => {
     const [model, vocabulary] = await Promise.all([runtime.loadModel('encoder'), runtime.readVocabulary()]);
-    const rowByTerm = new Map(vocabulary.split('\n').map((term, row) => [term, row]));
-    const getFeatures = memoizeBounded((term) => {
-      const row = rowByTerm.get(term);
-      const prefix = row === undefined ? term.slice(0, 5) : term;
-      return { row: row ?? rowByTerm.size, hashBytes: createHashBytes(term, prefix) };
-    }, 50_000);
-    return { ...model, getFeatures };
+    return { ...model, encodeTerms: createTermEncoder(vocabulary) };
   });
 
-  async function embedText({ terms }: TokenizedText): Promise<Float32Array> {
-    const { session, Tensor, getFeatures } = await loadEncoder();
-    const counts = new Map<string, number>();
-    for (const term of terms) counts.set(term, (counts.get(term) ?? 0) + 1);
-    if (counts.size === 0) return new Float32Array(384);
-    const rows = new Int32Array(counts.size);
-    const hashBytes = new Uint8Array(counts.size * HASH_BYTE_COUNT);
-    [...counts.keys()].forEach((term, index) => {
-      const features = getFeatures(term);
-      rows[index] = features.row;
-      hashBytes.set(features.hashBytes, index * HASH_BYTE_COUNT);
-    });
+  async function embedText({ terms }: TokenizedText, kind: 'chunk' | 'query'): Promise<Float32Array> {
+    const { session, Tensor, encodeTerms } = await loadEncoder();
+    if (terms.length === 0) return new Float32Array(EMBEDDING_DIMENSION);
+    const { termRows, termCounts, codeRows } = encodeTerms(terms);
     const outputs = await session.run({
-      term_rows: new Tensor(rows),
-      term_counts: new Tensor(Float32Array.from(counts.values())),
-      hash_bytes: new Tensor('uint8', hashBytes, [counts.size, HASH_BYTE_COUNT]),
+      term_rows: new Tensor('int32', termRows, [termRows.length]),
+      term_counts: new Tensor('float32', termCounts, [termRows.length]),
+      code_rows: new Tensor('int32', codeRows, [termRows.length, CODE_BLOCK_COUNT]),
+      is_query: new Tensor('int32', Int32Array.of(kind === 'query' ? 1 : 0), [1]),
     });
     return getFloatOutput(outputs, 'embedding');
   }
@@ -44,11 +32,12 @@ export function createOnnxEmbedder(runtime: OnnxRuntime): Embedder {
     async load() {
       await loadEncoder();
     },
+    // One run for each chunk needs no padding, and makes a vector independent of its batch.
     async embedChunks(chunks) {
       const embeddings: Float32Array[] = [];
-      for (const chunk of chunks) embeddings.push(await embedText(chunk));
+      for (const chunk of chunks) embeddings.push(await embedText(chunk, 'chunk'));
       return embeddings;
     },
-    embedQuery: embedText,
+    embedQuery: (query) => embedText(query, 'query'),
   };
 }

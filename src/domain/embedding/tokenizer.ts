@@ -1,16 +1,16 @@
 import type { TokenizedText } from './embedder';
 import { memoizeBounded } from './memoize-bounded';
-import { selectStopList } from './stop-words';
 import { foldText, splitWords, stemWord } from './words';
 
-// Splits at ASCII separators only, which is fast without a JIT. The Unicode rules run once for each distinct run.
-const RUN_PATTERN = /[0-9A-Za-z\u0080-\uffff]+/g;
-const MAX_CACHED_RUN_COUNT = 50_000;
-
-interface Token {
-  word: string;
-  term: string;
-}
+// A run cannot start with a mark, such as the variation selector of an emoji.
+// Subscript digits belong to a word (H₂O). Superscript digits are note markers, and separate words.
+const RUN_PATTERN = /[\p{L}\p{Nd}\p{Nl}][\p{L}\p{M}\p{Nd}\p{Nl}₀-₉]*/gu;
+// Splits at ASCII separators only, which is fast without a JIT. A segment holds whole runs.
+const SEGMENT_PATTERN = /[0-9A-Za-z\u0080-\uffff]+/g;
+const ASCII_WORD_PATTERN = /^[0-9A-Za-z]+$/;
+const MAX_CACHED_SEGMENT_COUNT = 50_000;
+// Longer segments, such as Chinese paragraphs, rarely repeat and would make the cache large.
+const MAX_CACHED_SEGMENT_LENGTH = 24;
 
 export interface TermMatch {
   term: string;
@@ -19,28 +19,40 @@ export interface TermMatch {
   end: number;
 }
 
-const getTokens = memoizeBounded(
-  (run): Token[] => splitWords(foldText(run)).map(({ word }) => ({ word, term: stemWord(word) })),
-  MAX_CACHED_RUN_COUNT,
-);
-
-/** Returns the terms of `text`, without the stop words of a detected language other than English. */
-export function tokenizeText(text: string): TokenizedText {
-  const tokens = (text.match(RUN_PATTERN) ?? []).flatMap(getTokens);
-  const stopList = selectStopList(tokens.map(({ word }) => word));
-  return { terms: tokens.filter(({ word }) => !stopList?.has(word)).map(({ term }) => term) };
+/** The common case needs no Unicode normalization, which is slow on Hermes. */
+function getAsciiTerm(word: string): string {
+  return stemWord(word.toLowerCase());
 }
 
-/** Returns every term of `text`, stop words included, with its offsets. Bigrams overlap their neighbors. */
-export function findTerms(text: string): TermMatch[] {
-  return [...text.matchAll(/[\p{L}\p{N}\p{M}]+/gu)].flatMap(({ 0: run, index }) => {
-    const foldedRun = foldText(run);
-    // Where folding changes the length, as for a ligature, each term takes the range of the whole run.
-    const hasSameOffsets = foldedRun.length === run.length;
-    return splitWords(foldedRun).map(({ word, start }) => ({
-      term: stemWord(word),
-      start: hasSameOffsets ? index + start : index,
-      end: hasSameOffsets ? index + start + word.length : index + run.length,
-    }));
+function findRunTerms(run: string, runStart: number): TermMatch[] {
+  const runRange = { start: runStart, end: runStart + run.length };
+  if (ASCII_WORD_PATTERN.test(run)) return [{ term: getAsciiTerm(run), ...runRange }];
+  const foldedRun = foldText(run);
+  return splitWords(foldedRun).map(({ word, start }) => {
+    const wordRange = { start: runStart + start, end: runStart + start + word.length };
+    // Where folding changes the length, as for a ligature, offsets within the run are unknown.
+    return { term: stemWord(word), ...(foldedRun.length === run.length ? wordRange : runRange) };
   });
+}
+
+/** Returns the terms of `text` in order, with their offsets in `text`. Bigrams overlap their neighbors. */
+export function findTerms(text: string): TermMatch[] {
+  return [...text.matchAll(RUN_PATTERN)].flatMap((match) => findRunTerms(match[0], match.index));
+}
+
+function getTerms(segment: string): string[] {
+  if (ASCII_WORD_PATTERN.test(segment)) return [getAsciiTerm(segment)];
+  return findTerms(segment).map(({ term }) => term);
+}
+
+const getCachedTerms = memoizeBounded(getTerms, MAX_CACHED_SEGMENT_COUNT);
+
+/** Returns the same terms as `findTerms`, without offsets and several times faster. */
+export function tokenizeText(text: string): TokenizedText {
+  const terms: string[] = [];
+  for (const segment of text.match(SEGMENT_PATTERN) ?? []) {
+    const isCacheable = segment.length <= MAX_CACHED_SEGMENT_LENGTH;
+    for (const term of isCacheable ? getCachedTerms(segment) : getTerms(segment)) terms.push(term);
+  }
+  return { terms };
 }

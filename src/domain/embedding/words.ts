@@ -6,19 +6,22 @@ const WORD_PATTERN = new RegExp(
   `([${UNSPACED_RANGES}]+)|(?:(?![${UNSPACED_RANGES}])[\\p{L}\\p{N}\\p{M}])+`,
   'gu',
 );
+// Combining accents, and the Arabic elongation and vowel marks.
+const DIACRITIC_PATTERN = /[\u0300-\u036f\u0640\u064b-\u065f]/g;
+const GREEK_OR_CYRILLIC_PATTERN = /^[\u0370-\u052f]/;
+// Truncation removes the inflections of Greek and Cyrillic words without rules for each language.
+const TRUNCATED_STEM_LENGTH = 5;
+// The definite article with an optional particle, "for the" or "and", before 3 or more letters.
+const ARABIC_PREFIX_PATTERN = /^(?:[\u0648\u0641\u0628\u0643]?\u0627\u0644|\u0644\u0644|\u0648)(?=.{3})/;
 
-export interface WordMatch {
+interface WordMatch {
   word: string;
   start: number;
 }
 
-/** Removes case, compatibility forms and combining accents. */
+/** Removes case, compatibility forms and diacritics. */
 export function foldText(text: string): string {
-  return text
-    .normalize('NFKD')
-    .toLowerCase()
-    .replace(/[\u0300-\u036f]/g, '')
-    .normalize('NFC');
+  return text.normalize('NFKD').toLowerCase().replace(DIACRITIC_PATTERN, '').normalize('NFC');
 }
 
 /** Returns the runs of letters and digits. An unspaced script yields character unigrams and bigrams. */
@@ -30,7 +33,7 @@ export function splitWords(foldedText: string): WordMatch[] {
       continue;
     }
     for (let offset = 0; offset < run.length; offset++) {
-      words.push({ word: run.charAt(offset), start: index + offset });
+      words.push({ word: run[offset], start: index + offset });
       if (offset + 1 < run.length) words.push({ word: run.slice(offset, offset + 2), start: index + offset });
     }
   }
@@ -38,5 +41,7 @@ export function splitWords(foldedText: string): WordMatch[] {
 }
 
 export function stemWord(foldedWord: string): string {
-  return /^[a-z]+$/.test(foldedWord) ? stem(foldedWord) : foldedWord;
+  if (/^[a-z]+$/.test(foldedWord)) return stem(foldedWord);
+  if (GREEK_OR_CYRILLIC_PATTERN.test(foldedWord)) return foldedWord.slice(0, TRUNCATED_STEM_LENGTH);
+  return foldedWord.replace(ARABIC_PREFIX_PATTERN, '');
 }
