@@ -15,3 +15,8 @@
 textarea {
   field-sizing: content;
 }
+
+/* A native header truncates its title before two actions. */
+div:has(> div > [data-testid='header-actions'] > :nth-child(2)) h1 {
+  max-width: calc(100vw - 200px);
+}
