@@ -3,6 +3,7 @@ import type { Database } from '../database';
 import { chunks, type Chunk } from '../schema/chunks';
 import { sections, type Section } from '../schema/sections';
 import { insertRows } from './insert-rows';
+import { selectPlainRows } from './plain-rows';
 
 const layoutColumns = {
   id: chunks.id,
@@ -35,41 +36,40 @@ export interface SectionChunkCounts {
 }
 
 export function listSectionChunks(database: Database, sectionId: string): ChunkLayout[] {
-  return database
+  const query = database
     .select(layoutColumns)
     .from(chunks)
     .where(eq(chunks.sectionId, sectionId))
-    .orderBy(chunks.ordinal)
-    .all();
+    .orderBy(chunks.ordinal);
+  return selectPlainRows(database, query, ['excluded']);
 }
 
 /** In document order. */
 export function listSourceChunks(database: Database, sourceId: string): ChunkLayout[] {
-  return database
+  const query = database
     .select(layoutColumns)
     .from(sections)
     .innerJoin(chunks, eq(chunks.sectionId, sections.id))
     .where(eq(sections.sourceId, sourceId))
-    .orderBy(sections.ordinal, chunks.ordinal)
-    .all();
+    .orderBy(sections.ordinal, chunks.ordinal);
+  return selectPlainRows(database, query, ['excluded']);
 }
 
 /** Omits sections without chunks. Reads only indexes. */
 export function countChunksBySection(database: Database, sourceId: string): Map<string, SectionChunkCounts> {
-  const rows = database
+  const query = database
     .select({
       sectionId: chunks.sectionId,
-      chunkCount: count(),
-      pendingCount: sql<number>`sum(${chunks.status} = 'pending')`,
-      staleCount: sql<number>`sum(${chunks.status} = 'stale')`,
-      excludedCount: sql<number>`sum(${chunks.excluded})`,
+      chunkCount: count().as('chunkCount'),
+      pendingCount: sql<number>`sum(${chunks.status} = 'pending')`.as('pendingCount'),
+      staleCount: sql<number>`sum(${chunks.status} = 'stale')`.as('staleCount'),
+      excludedCount: sql<number>`sum(${chunks.excluded})`.as('excludedCount'),
     })
     .from(sections)
     .innerJoin(chunks, eq(chunks.sectionId, sections.id))
     .where(eq(sections.sourceId, sourceId))
-    .groupBy(sections.ordinal)
-    .all();
-  return new Map(rows.map((row) => [row.sectionId, row]));
+    .groupBy(sections.ordinal);
+  return new Map(selectPlainRows(database, query, []).map((row) => [row.sectionId, row]));
 }
 
 export function countSourceChunks(database: Database, corpusId: string, sourceId: string): number {

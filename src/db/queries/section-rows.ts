@@ -4,15 +4,16 @@ import type { ExtractionSettings } from '../../domain/sections/extraction-settin
 import type { Database } from '../database';
 import { paragraphs, sections, type Paragraph, type Section } from '../schema/sections';
 import { extractionSettings } from '../schema/sources';
+import { selectPlainRows } from './plain-rows';
 
 /** In document order. */
 export function listSourceSections(database: Database, sourceId: string): Section[] {
-  return database
+  const query = database
     .select()
     .from(sections)
     .where(eq(sections.sourceId, sourceId))
-    .orderBy(sections.ordinal)
-    .all();
+    .orderBy(sections.ordinal);
+  return selectPlainRows(database, query, ['included']);
 }
 
 /** Cascades to paragraphs and chunks. */
@@ -42,7 +43,7 @@ export function listParagraphs(database: Database, sectionId: string): Paragraph
 export function listContentRows(database: Database, sectionId: string): ContentRow[] {
   const { text, wordCount, isSubheading, isContinuation, separator, page, endPage, pageLabel, endPageLabel } =
     paragraphs;
-  return database
+  const query = database
     .select({
       text,
       wordCount,
@@ -56,8 +57,8 @@ export function listContentRows(database: Database, sectionId: string): ContentR
     })
     .from(paragraphs)
     .where(eq(paragraphs.sectionId, sectionId))
-    .orderBy(paragraphs.ordinal)
-    .all();
+    .orderBy(paragraphs.ordinal);
+  return selectPlainRows(database, query, ['isSubheading', 'isContinuation']);
 }
 
 export function deleteParagraphs(database: Database, sectionId: string): void {

@@ -62,7 +62,7 @@ export function ExtractionRow({ draft, tree, row }: ExtractionRowProps): ReactEl
               {heading}
             </Text>
             {isNumberedLocator(locator) && (
-              <Text preset="caption" isTabular color="textSecondary" numberOfLines={1} style={styles.locator}>
+              <Text preset="caption" isTabular color="textSecondary">
                 {locator}
               </Text>
             )}
@@ -91,8 +91,8 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm },
-  heading: { flex: 1 },
-  locator: { maxWidth: '40%' },
+  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
+  // A long heading sends the locator to the next line.
+  heading: { flexGrow: 1, flexShrink: 1 },
   noise: { alignItems: 'flex-start', marginTop: SPACING.xs },
 });

@@ -1,6 +1,6 @@
 import { router } from 'expo-router';
-import { Fragment, type ReactElement } from 'react';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { TreeRow } from '../../domain/sections/section-tree';
 import { DEFAULT_WEIGHT } from '../../domain/weights/weights';
 import { Badge } from '../../ui/Badge';
@@ -14,12 +14,11 @@ import { setSectionWeights } from '../../use-cases/weights/set-section-weights';
 import { CollapseButton, TreeItem } from '../section-tree/TreeItem';
 import type { SectionTree } from '../section-tree/use-section-tree';
 import { useAppMutation } from '../shared/use-app-mutation';
-import { describeEffectiveWeight, describeSection } from './describe-section';
+import { describeSection, formatDescription } from './describe-section';
+import { SectionStatus } from './SectionStatus';
+import { useCompactLayout } from './use-compact-layout';
 import type { SectionSelection } from './use-section-selection';
 import { WeightStepper } from './WeightStepper';
-
-// Below this width, at the default font scale, the stepper wraps under the heading.
-const MIN_SUMMARY_WIDTH = 120;
 
 interface SectionWeightRowProps {
   section: SectionOverview;
@@ -30,69 +29,55 @@ interface SectionWeightRowProps {
 
 export function SectionWeightRow({ section, tree, row, selection }: SectionWeightRowProps): ReactElement {
   const { id, sourceId, heading, weight } = section;
-  const { fontScale } = useWindowDimensions();
+  const isCompact = useCompactLayout();
   const saving = useAppMutation((context, nextWeight: number) =>
     setSectionWeights(context, { sourceId, sectionIds: [id], weight: nextWeight }),
   );
   const hasChunks = section.subtreeCounts.chunkCount > 0;
+  const isSearchable = hasChunks && section.effectiveWeight > 0;
   const isSelected = selection.isSelected(row.index);
   const toggleSelected = (): void => selection.setSelected([row.index], !isSelected);
-  const statusParts = describeSection(section, row.isExpanded === false);
-  const effectiveWeightText = describeEffectiveWeight(section);
+
+  const description = describeSection(section, row.isExpanded === false);
+  const stepper = hasChunks && !selection.isActive && (
+    <WeightStepper label={`weight of ${heading}`} weight={weight} onChange={saving.run} />
+  );
+  // A compact row gives the heading the whole first line.
+  const hasSecondLine = isCompact && stepper !== false;
 
   return (
     <TreeItem tree={tree} row={row}>
       <View style={styles.content}>
-        <View style={[styles.summary, { flexBasis: MIN_SUMMARY_WIDTH * fontScale }]}>
+        <View style={styles.line}>
           <Touchable
             role={selection.isActive ? 'checkbox' : 'button'}
             label={heading}
-            accessibilityHint={[...statusParts.map((part) => part.text), effectiveWeightText]
-              .filter(Boolean)
-              .join(', ')}
+            accessibilityHint={formatDescription(description)}
             aria-checked={selection.isActive ? isSelected : undefined}
             onPress={selection.isActive ? toggleSelected : () => router.navigate(`/section/${id}`)}
             onLongPress={toggleSelected}
-            style={styles.target}
+            style={[styles.target, hasSecondLine && styles.headingTarget]}
           >
             {selection.isActive && <CheckMark state={isSelected} />}
             <View style={styles.texts}>
-              <Text
-                preset="rowTitle"
-                color={hasChunks && section.effectiveWeight > 0 ? 'text' : 'textSecondary'}
-                numberOfLines={3}
-              >
+              <Text preset="rowTitle" color={isSearchable ? 'text' : 'textSecondary'} numberOfLines={3}>
                 {heading}
               </Text>
-              <Text preset="caption" isTabular color="textSecondary">
-                {statusParts.map(({ text, isWarning }, index) => (
-                  <Fragment key={text}>
-                    {index > 0 && ' · '}
-                    <Text
-                      preset="caption"
-                      isStrong={isWarning}
-                      color={isWarning ? 'warning' : 'textSecondary'}
-                    >
-                      {text}
-                    </Text>
-                  </Fragment>
-                ))}
-              </Text>
-              {effectiveWeightText !== null && (
-                <Text preset="caption" isTabular color="accent">
-                  {effectiveWeightText}
-                </Text>
-              )}
+              {!hasSecondLine && <SectionStatus description={description} />}
             </View>
             {selection.isActive && hasChunks && (
               <Badge label={formatWeight(weight)} tone={weight > DEFAULT_WEIGHT ? 'accent' : 'neutral'} />
             )}
           </Touchable>
           <CollapseButton tree={tree} row={row} heading={heading} />
+          {!hasSecondLine && stepper}
         </View>
-        {!selection.isActive && hasChunks && (
-          <View style={styles.stepper}>
-            <WeightStepper label={`weight of ${heading}`} weight={weight} onChange={saving.run} />
+        {hasSecondLine && (
+          <View style={[styles.line, styles.secondLine]}>
+            <View aria-hidden style={styles.texts}>
+              <SectionStatus description={description} />
+            </View>
+            {stepper}
           </View>
         )}
       </View>
@@ -101,14 +86,9 @@ export function SectionWeightRow({ section, tree, row, selection }: SectionWeigh
 }
 
 const styles = StyleSheet.create({
-  content: {
-    flex: 1,
-    flexDirection: 'row',
-    flexWrap: 'wrap',
-    alignItems: 'center',
-    justifyContent: 'flex-end',
-  },
-  summary: { flexGrow: 1, flexShrink: 1, flexDirection: 'row' },
+  content: { flex: 1, paddingRight: SPACING.md },
+  line: { flexDirection: 'row', alignItems: 'center' },
+  secondLine: { gap: SPACING.sm, paddingLeft: SPACING.lg, paddingBottom: SPACING.md },
   target: {
     flex: 1,
     flexDirection: 'row',
@@ -118,6 +98,6 @@ const styles = StyleSheet.create({
     paddingLeft: SPACING.lg,
     paddingRight: SPACING.sm,
   },
+  headingTarget: { paddingBottom: SPACING.xs },
   texts: { flex: 1, gap: 2 },
-  stepper: { paddingVertical: SPACING.sm, paddingRight: SPACING.md },
 });

@@ -26,6 +26,7 @@ import { CitationFooter, SelectionFooter } from './SourceFooters';
 import { SourceHeader } from './SourceHeader';
 import { UnextractedNotice } from './UnextractedNotice';
 import { useCitationDraft } from './use-citation-draft';
+import { useCompactLayout } from './use-compact-layout';
 import { useReExtract } from './use-re-extract';
 import { useSectionSelection } from './use-section-selection';
 import { WeightSheet } from './WeightSheet';
@@ -39,6 +40,7 @@ export function SourceDetailScreen({ sourceId }: { sourceId: string }): ReactEle
 function SourceDetail({ overview }: { overview: SourceOverview }): ReactElement {
   const { source, sections, counts } = overview;
   const isExtracted = sections.length > 0;
+  const isCompact = useCompactLayout();
   const citation = useCitationDraft(overview);
   const tree = useSectionTree(sections);
   const selection = useSectionSelection(sections);
@@ -92,7 +94,7 @@ function SourceDetail({ overview }: { overview: SourceOverview }): ReactElement 
       {isExtracted && (
         <>
           <SectionHeader
-            title="Sections and weights"
+            title={isCompact ? 'Sections' : 'Sections and weights'}
             trailing={<SectionListActions tree={tree} selection={selection} onReExtract={confirmReExtract} />}
           />
           <TreeToolbar tree={tree} />

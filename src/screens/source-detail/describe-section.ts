@@ -1,13 +1,19 @@
 import { formatCount, formatNumber, formatWeight } from '../../ui/format';
 import type { SectionOverview } from '../../use-cases/weights/get-source-overview';
 
-export interface StatusPart {
+interface StatusPart {
   text: string;
   isWarning?: boolean;
 }
 
-/** Returns the parts of a section's status line. A collapsed or textless parent counts its descendants too. */
-export function describeSection(section: SectionOverview, isCollapsed: boolean): StatusPart[] {
+export interface SectionDescription {
+  statusParts: StatusPart[];
+  /** Null unless the section's ancestors change its weight to something other than 0. */
+  effectiveWeightText: string | null;
+}
+
+/** A collapsed or textless parent counts its descendants too. */
+function getStatusParts(section: SectionOverview, isCollapsed: boolean): StatusPart[] {
   const { included, weight, effectiveWeight, ownCounts, subtreeCounts } = section;
   if (subtreeCounts.chunkCount === 0) return [{ text: included ? 'No text' : 'Not extracted' }];
 
@@ -29,9 +35,16 @@ export function describeSection(section: SectionOverview, isCollapsed: boolean):
   return parts;
 }
 
-/** Returns null unless the section's ancestors change its weight to something other than 0. */
-export function describeEffectiveWeight({ weight, effectiveWeight }: SectionOverview): string | null {
-  return effectiveWeight === weight || effectiveWeight === 0
-    ? null
-    : `${formatWeight(effectiveWeight)} with parent`;
+export function describeSection(section: SectionOverview, isCollapsed: boolean): SectionDescription {
+  const { weight, effectiveWeight } = section;
+  const isInherited = effectiveWeight !== weight && effectiveWeight !== 0;
+  return {
+    statusParts: getStatusParts(section, isCollapsed),
+    effectiveWeightText: isInherited ? `${formatWeight(effectiveWeight)} with parent` : null,
+  };
+}
+
+/** For screen readers. */
+export function formatDescription({ statusParts, effectiveWeightText }: SectionDescription): string {
+  return [...statusParts.map((part) => part.text), effectiveWeightText].filter(Boolean).join(', ');
 }

@@ -1,0 +1,10 @@
+import { useWindowDimensions } from 'react-native';
+
+// The narrowest window, at the default font scale, in which an indented heading fits beside its stepper.
+const MIN_REGULAR_WIDTH = 360;
+
+/** True on a narrow phone and at a large font scale. */
+export function useCompactLayout(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < MIN_REGULAR_WIDTH;
+}
