@@ -21,11 +21,13 @@ function foldWords(text: string): string {
     .trim()} `;
 }
 
-/** Compares letters and digits only. */
+/** Titles that differ only in case, spacing and punctuation have the same key. */
+export function getTitleKey(title: string): string {
+  return title.length > MAX_HEADING_LENGTH ? title : foldWords(title).replaceAll(' ', '') || title;
+}
+
 export function isSameTitle(first: string, second: string): boolean {
-  if (first.length > MAX_HEADING_LENGTH || second.length > MAX_HEADING_LENGTH) return first === second;
-  const letters = foldWords(first).replaceAll(' ', '');
-  return letters === '' ? first === second : letters === foldWords(second).replaceAll(' ', '');
+  return getTitleKey(first) === getTitleKey(second);
 }
 
 function containsWords(text: string, words: string): boolean {

@@ -1,11 +1,9 @@
 import { isChapterLabel } from './chapter-numbers';
 import type { NavigationEntry } from './navigation';
-import { isSameTitle } from './section-headings';
-import { findTargetPosition, type SpineContent } from './spine-content';
+import { getTitleKey, isSameTitle } from './section-headings';
+import { findTargetPosition, type SpineContent, type SpineFile } from './spine-content';
 
 const FRONT_MATTER_TITLE = 'Front matter';
-// Bounds the search for the heading of an entry with a broken link.
-const MAX_SEARCHED_BLOCK_COUNT = 2000;
 
 export interface SectionStart {
   /** Empty if only the text itself can name the section. */
@@ -19,25 +17,32 @@ interface LocatedEntry {
   blockIndex: number;
 }
 
-/** Finds the start of each entry whose fragment exists; for the others, its heading or else its file. */
+/** Maps the title key of each heading in `file` to the first block that has it. */
+function indexHeadings({ blocks }: SpineContent, file: SpineFile): Map<string, number> {
+  const blockIndexesByKey = new Map<string, number>();
+  for (let index = file.endBlockIndex - 1; index >= file.startBlockIndex; index--) {
+    if (blocks[index].prominence !== 'plain') blockIndexesByKey.set(getTitleKey(blocks[index].text), index);
+  }
+  return blockIndexesByKey;
+}
+
+/** Where a fragment is missing, a file's first entry starts with the file, and a later one at its heading. */
 function locateLinks(content: SpineContent, toc: NavigationEntry[]): Map<NavigationEntry, number> {
   const blockIndexes = new Map<NavigationEntry, number>();
-  let previousIndex = -1;
+  const linkedFiles = new Set<SpineFile>();
+  const headingsByFile = new Map<SpineFile, Map<string, number>>();
+  const findHeading = (file: SpineFile, title: string): number | undefined => {
+    if (!headingsByFile.has(file)) headingsByFile.set(file, indexHeadings(content, file));
+    return headingsByFile.get(file)?.get(getTitleKey(title));
+  };
   for (const entry of toc) {
     const file = entry.target && content.files.get(entry.target.entry);
     if (!file) continue;
-    let blockIndex = findTargetPosition(content, entry)?.blockIndex;
-    if (blockIndex === undefined && previousIndex < file.startBlockIndex) blockIndex = file.startBlockIndex;
-    if (blockIndex === undefined) {
-      const searchEnd = Math.min(file.endBlockIndex, previousIndex + MAX_SEARCHED_BLOCK_COUNT);
-      const offset = content.blocks
-        .slice(previousIndex + 1, searchEnd)
-        .findIndex((block) => block.prominence !== 'plain' && isSameTitle(block.text, entry.label));
-      if (offset === -1) continue;
-      blockIndex = previousIndex + 1 + offset;
-    }
-    blockIndexes.set(entry, blockIndex);
-    previousIndex = blockIndex;
+    const blockIndex =
+      findTargetPosition(content, entry)?.blockIndex ??
+      (linkedFiles.has(file) ? findHeading(file, entry.label) : file.startBlockIndex);
+    linkedFiles.add(file);
+    if (blockIndex !== undefined) blockIndexes.set(entry, blockIndex);
   }
   return blockIndexes;
 }

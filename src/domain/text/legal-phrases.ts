@@ -25,6 +25,11 @@ const LICENCE_PHRASES = [
   /creative ?commons|general public license|free documentation license|project gutenberg(?:™|-tm)? license/,
 ];
 
+const LEGAL_WORD =
+  /copyright|©|licen[cs]|lizenz|right|droit|recht|derecho|прав|permission|warrant|garant|liab|trademark|publish|fiction|reproduc/i;
+// Shorter paragraphs on a copyright page are names, addresses and printing details.
+const MIN_PROSE_LENGTH = 160;
+
 export interface LegalPhraseCounts {
   copyright: number;
   licence: number;
@@ -42,4 +47,11 @@ export function countLegalPhrases(paragraphs: readonly ParsedParagraph[]): Legal
     copyright: COPYRIGHT_PHRASES.filter((phrase) => phrase.test(sample)).length,
     licence: LICENCE_PHRASES.filter((phrase) => phrase.test(sample)).length,
   };
+}
+
+/** Returns the total length of the long paragraphs that say nothing about rights. */
+export function measureOtherProse(paragraphs: readonly ParsedParagraph[]): number {
+  return paragraphs
+    .filter(({ text }) => text.length >= MIN_PROSE_LENGTH && !LEGAL_WORD.test(text))
+    .reduce((sum, { text }) => sum + text.length, 0);
 }

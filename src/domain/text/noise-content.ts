@@ -34,11 +34,14 @@ const LEADING_AUTHOR =
   /^(?:• |\[\w+\] ?|\d+\.? ?)?(?:(?:\p{Lu}[\p{L}'’-]+ ){0,2}\p{Lu}[\p{L}'’-]+(?:, \p{Lu}(?:\.|\p{L}+[., ])| \p{Lu}{1,3}[,.:( ])|(?:\p{Lu}\.[ -]?){1,3}\p{Lu}\p{L}+(?:,| and))/u;
 const PUBLICATION_DETAIL =
   /\bdoi\b|arxiv|\bisbn\b|\bpp?\. ?\d|\bvol\. ?\d|\d ?[:,(] ?\d+\)?[:, ]*\d*[–-]\d|\bproceedings of\b|\bpress[.,]|\bverlag\b/i;
-// "Ada Lovelace. 1843. Title" and "Lovelace (1843) Title".
-const AUTHOR_DATE = /^[^.]{0,200}\p{L}\.? \(?(?:1[5-9]|20)\d\d[a-z]?(?:\)\.?|\.) \p{Lu}/u;
+// "Lovelace A (1843) Title".
+const AUTHOR_DATE = /^[^.]{0,200}\p{L}\.? \((?:1[5-9]|20)\d\d[a-z]?\)\.? \p{Lu}/u;
+// "Ada Lovelace. 1843. Title": prose has no sentence that is only a year.
+const YEAR_FIELD = /\p{L}\. (?:1[5-9]|20)\d\d[a-z]?\. \p{Lu}/u;
 
 function isCitation(text: string): boolean {
   if (!YEAR.test(text)) return false;
+  if (YEAR_FIELD.test(text)) return true;
   const signalCount = [LEADING_AUTHOR, PUBLICATION_DETAIL, AUTHOR_DATE].filter((pattern) =>
     pattern.test(text),
   ).length;

@@ -44,6 +44,7 @@ describe('detectNoise', () => {
     ['contents', ['1.1 Tides', '1.2 Birds', '2.1 Mud', '2.2 Eels', 'Chapter 3 Winter']],
     ['index', INDEX],
     ['references', CITATIONS],
+    ['references', [CITATIONS[0]]],
     ['copyright', ['Copyright © 2019 Helen Gray', 'All rights reserved.', 'ISBN 978-0-00-000000-2']],
     [
       'licence',
@@ -68,6 +69,10 @@ describe('detectNoise', () => {
     ['a table of figures', ['Rice | 17', 'Molasses | 73', 'Rye | 4', 'Pork | 22', 'Flour | 8', 'Lard | 65']],
     ['prose that cites its sources', PROSE.map((text) => `Arden (1998) agrees. ${text}`)],
     ['numbered steps', ['1. Boil water', '2. Add salt', '3. Add rice', '4. Cover', '5. Wait']],
+    [
+      'an abstract above a licence notice',
+      [PROSE[0], '© 2015 Gray. Distributed under the terms of a Creative Commons licence.'],
+    ],
     ['a chapter that ends with a few citations', [...PROSE, ...CITATIONS]],
   ])('accepts %s', (_name, texts) => {
     expect(detectNoise(createSection('Economy', texts))).toBeNull();

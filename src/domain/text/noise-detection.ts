@@ -1,5 +1,5 @@
 import type { ParsedSection } from '../parsed-document';
-import { countLegalPhrases } from './legal-phrases';
+import { countLegalPhrases, measureOtherProse } from './legal-phrases';
 import { profileContent, type ContentProfile } from './noise-content';
 import { classifyNoiseHeading, type NoiseKind } from './noise-headings';
 
@@ -13,9 +13,12 @@ const MAX_PROSE_SHARE = 0.6;
 const MAX_NOTICE_LENGTH = 3000;
 const MAX_ONE_LINE_NOTICE_LENGTH = 300;
 const MIN_NOTICE_PHRASE_COUNT = 3;
+// A paper's abstract often shares its section with the publisher's notice.
+const MAX_OTHER_PROSE_SHARE = 0.2;
 
 function classifyList(profile: ContentProfile): NoiseKind | null {
-  if (profile.paragraphCount < MIN_ENTRY_COUNT) return null;
+  // Some journals give each reference its own outline entry.
+  if (profile.paragraphCount < MIN_ENTRY_COUNT) return profile.citationShare === 1 ? 'references' : null;
   if (profile.citationShare >= MIN_ENTRY_SHARE) return 'references';
   if (profile.pageEntryShare + profile.numberedEntryShare < MIN_ENTRY_SHARE) return null;
   // A table of figures also ends its rows in numbers, but in neither order.
@@ -39,6 +42,7 @@ function classifyLegalText(
     return isConfirmed ? headingKind : null;
   }
   if (copyright + licence < MIN_NOTICE_PHRASE_COUNT) return null;
+  if (measureOtherProse(section.paragraphs) > MAX_OTHER_PROSE_SHARE * profile.characterCount) return null;
   return licence > copyright ? 'licence' : 'copyright';
 }
 

@@ -84,7 +84,7 @@ export function BackupReady({ backup }: { backup: BackupFile }): ReactElement {
           subtitle={
             isSaved
               ? 'To use it on another phone, choose Restore a backup there.'
-              : 'Put it somewhere that you can reach without this phone.'
+              : 'Keep it somewhere other than this phone.'
           }
         />
         <RowGroup>
