@@ -20,11 +20,6 @@ interface MatrixPageRequest {
   limit: number;
 }
 
-export function listSourceIds(database: Database, corpusId: string): string[] {
-  const rows = database.select({ id: sources.id }).from(sources).where(eq(sources.corpusId, corpusId)).all();
-  return rows.map((row) => row.id);
-}
-
 /** Returns embedded chunks in ascending rowId order, as raw rows, which skips a copy of each embedding. */
 export function listMatrixRows(database: Database, request: MatrixPageRequest): MatrixRow[] {
   const { rowId, sectionId, ordinal, embedding } = chunks;

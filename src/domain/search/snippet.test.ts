@@ -64,6 +64,10 @@ describe('createSnippet', () => {
     expect(formatSegments(snippet)).toBe('[Herons] nest. They fish.');
   });
 
+  it('puts no space between Japanese sentences', () => {
+    expect(formatSegments(createSnippet(['寒い。', '雨だ。'], 0, getTerms('雨')))).toBe('寒い。[雨]だ。');
+  });
+
   it('cuts a long sentence at word boundaries around the highlight', () => {
     const sentence = `${'marshland '.repeat(30)}herons${' riverbank'.repeat(30)}`;
 

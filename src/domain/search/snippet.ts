@@ -12,6 +12,8 @@ const MAX_SCANNED_LENGTH = 3_000;
 // A cut moves at most this far to reach a space. Text without spaces is cut between characters.
 const MAX_WORD_LENGTH = 20;
 const ELLIPSIS = '…';
+// Chinese and Japanese put no space between sentences.
+const FULL_WIDTH_END = /[。！？」』]$/;
 
 /** Returns the offset of the nearest word start at or before `offset`. */
 function findCutOffset(text: string, offset: number): number {
@@ -46,7 +48,8 @@ export function createSnippet(
 ): TextSegment[] {
   let text = '';
   for (let index = bestIndex; index < sentences.length && text.length < MIN_SNIPPET_LENGTH; index++) {
-    text = cleanLine(`${text} ${sentences[index]}`);
+    const separator = FULL_WIDTH_END.test(text) ? '' : ' ';
+    text = cleanLine(text + separator + sentences[index]);
   }
   const start = findWindowStart(text, terms);
   const end = findCutOffset(text, start + MAX_SNIPPET_LENGTH);

@@ -5,11 +5,14 @@ import { useAppQuery } from '../shared/use-app-query';
 /** The response includes its `query`, because the previous response stays on screen during the next search. */
 export type Search = UseQueryResult<SearchResponse & { query: string }>;
 
-/** The empty query runs too, which loads the model and the matrix while the curator types. */
 export function useSearch(input: SearchInput): Search {
   return useAppQuery(
     ['search', input],
-    async (context, signal) => ({ query: input.query, ...(await searchCorpus(context, input, { signal })) }),
+    async (context, signal) => {
+      // The empty query loads the model and the matrix while the curator types, so typing must not cancel it.
+      const options = input.query === '' ? {} : { signal };
+      return { query: input.query, ...(await searchCorpus(context, input, options)) };
+    },
     { keepsPreviousData: true },
   );
 }

@@ -1,13 +1,13 @@
 import type { Database } from '../../db/database';
 import { countCorpusChunks } from '../../db/queries/chunk-counts';
-import type { Corpus } from '../../db/schema/corpora';
 import {
   listExcludedRowIds,
   listMatrixRows,
   listSectionWeights,
-  listSourceIds,
   type MatrixRow,
 } from '../../db/queries/search-matrix';
+import { listSources } from '../../db/queries/source-rows';
+import type { Corpus } from '../../db/schema/corpora';
 import type { Checkpoint } from '../../domain/checkpoint';
 import { EMBEDDING_DIMENSION } from '../../domain/embedding/embedder';
 import type { ChunkMatrix, ChunkWeighting } from '../../domain/search/chunk-matrix';
@@ -47,7 +47,7 @@ async function readMatrix(
     totalKeywordCount: 0,
     vectors: new Float32Array(chunkCount * EMBEDDING_DIMENSION),
   };
-  for (const sourceId of listSourceIds(database, corpusId)) {
+  for (const { id: sourceId } of listSources(database, corpusId)) {
     let rows: MatrixRow[] = [];
     do {
       const afterRowId = rows.at(-1)?.[0] ?? 0;
