@@ -4,7 +4,7 @@ import { AppError } from '../errors/app-error';
 import type { ErrorCode } from '../errors/error-messages';
 
 export const BUNDLE_FORMAT = 'corpus/1';
-export const EMBEDDING_BYTE_COUNT = EMBEDDING_DIMENSION * Float32Array.BYTES_PER_ELEMENT;
+const EMBEDDING_BYTE_COUNT = EMBEDDING_DIMENSION * Float32Array.BYTES_PER_ELEMENT;
 // The byte count is a multiple of 3, so the base64 has no padding.
 export const EMBEDDING_BASE64_LENGTH = (EMBEDDING_BYTE_COUNT / 3) * 4;
 

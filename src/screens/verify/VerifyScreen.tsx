@@ -1,11 +1,10 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
 import ShieldX from 'lucide-react-native/icons/shield-x';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 import { isInvalidBundleError } from '../../domain/bundle/verify-bundle';
 import { hasErrorCode } from '../../domain/errors/app-error';
 import { getErrorMessage, type ErrorCode } from '../../domain/errors/error-messages';
-import type { ExternalFile } from '../../platform/external-files';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -13,10 +12,9 @@ import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import { openBundle, type OpenedBundle } from '../../use-cases/verify/open-bundle';
+import { openBundle } from '../../use-cases/verify/open-bundle';
 import { JobFooter } from '../export/JobFooter';
-import { useAppMutation } from '../shared/use-app-mutation';
-import { useJob } from '../shared/use-job';
+import { usePickedFileJob } from '../shared/use-picked-file-job';
 import { BundleDetails } from './BundleDetails';
 
 // The messages of these errors locate the field, which the bundle's author needs in order to fix it.
@@ -30,21 +28,7 @@ const FIELD_ERROR_CODES: ErrorCode[] = [
 ];
 
 export function VerifyScreen(): ReactElement {
-  const [fileName, setFileName] = useState('');
-  const job = useJob<ExternalFile, OpenedBundle>((context, file, options) =>
-    openBundle(context, file, options).finally(() => file.release()),
-  );
-  const picking = useAppMutation(
-    ({ documentPicker }) => documentPicker.pickFiles({ filter: 'any', allowsMultiple: false }),
-    {
-      onSuccess: (files) => {
-        if (files.length === 0) return;
-        setFileName(files[0].name);
-        job.run(files[0]);
-      },
-    },
-  );
-
+  const { job, fileName, pickFile } = usePickedFileJob(openBundle);
   const footer = job.isRunning ? (
     <JobFooter
       label="Checking the bundle"
@@ -52,7 +36,7 @@ export function VerifyScreen(): ReactElement {
       onCancel={job.cancel}
     />
   ) : (
-    <Button label={job.result || job.error ? 'Choose another file' : 'Choose a file'} onPress={picking.run} />
+    <Button label={job.result || job.error ? 'Choose another file' : 'Choose a file'} onPress={pickFile} />
   );
   return (
     <Screen title="Open a bundle" footer={footer}>

@@ -9,9 +9,10 @@ import { selectNewVersions } from '../../domain/bundle/version-chain';
 import type { ByteSource } from '../../domain/byte-source';
 import type { Checkpoint } from '../../domain/checkpoint';
 import type { AppContext } from '../app-context';
+import { assertFreeSpace } from '../files/free-space';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 import { assertBundleSize } from '../verify/open-bundle';
-import { assertFreeSpace, commitBundle, stageBundle, type StagedBundle } from './bundle-file';
+import { commitBundle, stageBundle, type StagedBundle } from './bundle-file';
 
 interface Candidate extends StagedBundle {
   manifests: SourceManifest[];

@@ -24,12 +24,7 @@ export interface StagedBundle {
   row: CorpusExport;
 }
 
-export async function assertFreeSpace({ fileStore }: AppContext, byteCount: number): Promise<void> {
-  const freeByteCount = await fileStore.getFreeByteCount();
-  if (freeByteCount < byteCount) {
-    throw new AppError('not-enough-space', `byteCount (${byteCount}) exceeds ${freeByteCount} free bytes`);
-  }
-}
+export { assertFreeSpace } from '../files/free-space';
 
 /** Writes the canonical file and reads it back. The caller moves or deletes it; a failure leaves no file. */
 export async function stageBundle(

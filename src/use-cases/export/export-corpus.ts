@@ -15,10 +15,11 @@ import { checkSignature } from '../../domain/bundle/verify-bundle';
 import { EMBEDDING_DIMENSION } from '../../domain/embedding/embedder';
 import { AppError } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
+import { assertFreeSpace } from '../files/free-space';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 import type { KeyPair } from '../keys/signing-key-secret';
 import { readOrCreateFirstKeyPair } from '../keys/signing-keys';
-import { assertFreeSpace, commitBundle, stageBundle } from './bundle-file';
+import { commitBundle, stageBundle } from './bundle-file';
 import { assertCorpusUnchanged, createExportPlan, findExportBlocker, type ExportPlan } from './export-plan';
 import { measureCorpus, serializeCorpus, type SerializationJob } from './serialize-corpus';
 
