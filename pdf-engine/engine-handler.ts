@@ -42,7 +42,12 @@ export class EngineHandler {
   }
 
   closeDocument(): void {
-    this.document?.close();
+    try {
+      this.document?.close();
+    } catch {
+      // PDFium trapped after the document's results were complete; dropping the instance frees it.
+      this.pdfium = null;
+    }
     this.document = null;
   }
 

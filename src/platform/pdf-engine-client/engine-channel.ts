@@ -21,7 +21,7 @@ interface PendingRequest {
   cancelTimeout(): void;
 }
 
-// The slowest request, rebuilding the cross-reference table of a large damaged PDF, takes a few seconds.
+// Must cover the slowest valid request: opening a large PDF whose cross-reference table needs rebuilding.
 export const REQUEST_TIMEOUT_MS = 15_000;
 
 /** Requests to one frame. A timeout or an exit destroys the frame and fails every request from then on. */
