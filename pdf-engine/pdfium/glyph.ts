@@ -18,7 +18,10 @@ export interface TextRun {
   font: PageFont;
 }
 
-/** A glyph other than white space. Lengths are in points, in the upright frame of its run's direction. */
+/**
+ * A glyph other than white space, or consecutive glyphs of one word and run. Lengths are in points, in the
+ * upright frame of the run's direction.
+ */
 export interface Glyph {
   text: string;
   left: number;
@@ -31,4 +34,10 @@ export interface Glyph {
   wordIndex: number;
   isRightToLeft: boolean;
   run: TextRun;
+}
+
+export function countCharacters(glyphs: readonly Glyph[]): number {
+  let count = 0;
+  for (const { text } of glyphs) count += text.length;
+  return count;
 }

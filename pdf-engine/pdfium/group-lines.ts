@@ -1,6 +1,6 @@
 import { LINE_STYLE, type PdfLine } from '../../src/domain/pdf/pdf-content';
 import { isUnspacedScript } from '../../src/domain/pdf/scripts';
-import type { Glyph, TextRun } from './glyph';
+import { countCharacters, type Glyph, type TextRun } from './glyph';
 import { getLineText, type LineText } from './line-text';
 import {
   getBidirectionalText,
@@ -19,6 +19,7 @@ const MAX_GAP = 1;
 // Accents and stacked scripts step back by less than this.
 const MAX_BACKWARD_STEP = 2;
 const MIN_STYLE_SHARE = 0.9;
+const MIN_MAIN_SIZE_SHARE = 0.25;
 
 /** Groups consecutive glyphs that share a baseline into lines, split at wide gaps. */
 export function groupLines(glyphs: Glyph[]): PdfLine[] {
@@ -116,33 +117,34 @@ function createLine(glyphs: Glyph[], isOnRightToLeftPage: boolean): PdfLine {
   ];
 }
 
-/** Returns a run of the largest size that sets a quarter of the glyphs, which ignores inline code and scripts. */
+/** Returns a run of the largest size that sets a quarter of the characters, which ignores inline code and scripts. */
 function findMainRun(glyphs: Glyph[]): TextRun {
   const firstRun = glyphs[0].run;
+  const lastRun = glyphs[glyphs.length - 1].run;
+  if (firstRun === lastRun) return firstRun;
   if (glyphs.every((glyph) => glyph.run.fontSize === firstRun.fontSize)) {
     // The median of three passes over a raised or lowered glyph.
-    const runs = [firstRun, glyphs[glyphs.length >> 1].run, glyphs[glyphs.length - 1].run];
-    return runs.sort((a, b) => a.baseline - b.baseline)[1];
+    return [firstRun, glyphs[glyphs.length >> 1].run, lastRun].sort((a, b) => a.baseline - b.baseline)[1];
   }
+  let remainingCount = MIN_MAIN_SIZE_SHARE * countCharacters(glyphs);
   // Japanese TeX sets its fonts smaller than the Latin ones, which would make the size vary between lines.
   const cjkGlyphs = glyphs.filter((glyph) => isUnspacedScript(glyph.text));
-  if (4 * cjkGlyphs.length >= glyphs.length) return cjkGlyphs[cjkGlyphs.length >> 1].run;
-  const sizes = new Float64Array(glyphs.length);
-  glyphs.forEach((glyph, index) => (sizes[index] = glyph.run.fontSize));
-  const mainSize = sizes.sort()[Math.floor(glyphs.length * 0.75)];
-  return glyphs.find((glyph) => glyph.run.fontSize === mainSize)?.run ?? firstRun;
+  if (cjkGlyphs.length >= remainingCount) return cjkGlyphs[cjkGlyphs.length >> 1].run;
+  for (const { text, run } of [...glyphs].sort((a, b) => b.run.fontSize - a.run.fontSize)) {
+    remainingCount -= text.length;
+    if (remainingCount <= 0) return run;
+  }
+  return firstRun;
 }
 
 function getSharedStyle(glyphs: Glyph[]): number {
   let boldCount = 0;
-
   let monospaceCount = 0;
-  for (const { run } of glyphs) {
-    if (run.font.style & LINE_STYLE.bold) boldCount++;
-
-    if (run.font.style & LINE_STYLE.monospace) monospaceCount++;
+  for (const { text, run } of glyphs) {
+    if (run.font.style & LINE_STYLE.bold) boldCount += text.length;
+    if (run.font.style & LINE_STYLE.monospace) monospaceCount += text.length;
   }
-  const minCount = MIN_STYLE_SHARE * glyphs.length;
+  const minCount = MIN_STYLE_SHARE * countCharacters(glyphs);
   return (
     (boldCount >= minCount ? LINE_STYLE.bold : 0) | (monospaceCount >= minCount ? LINE_STYLE.monospace : 0)
   );

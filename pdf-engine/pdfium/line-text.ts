@@ -14,20 +14,10 @@ const MIN_CJK_SPACE_WIDTH = 0.5;
 const MIN_SUPERSCRIPT_RISE = 0.2;
 const MAX_SUPERSCRIPT_SIZE = 0.9;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
+// prettier-ignore
 const COMBINING_ACCENTS = new Map([
-  ['`', '\u0300'],
-  ['´', '\u0301'],
-  ['ˆ', '\u0302'],
-  ['˜', '\u0303'],
-  ['¯', '\u0304'],
-  ['˘', '\u0306'],
-  ['˙', '\u0307'],
-  ['¨', '\u0308'],
-  ['˚', '\u030a'],
-  ['˝', '\u030b'],
-  ['ˇ', '\u030c'],
-  ['¸', '\u0327'],
-  ['˛', '\u0328'],
+  ['`', '\u0300'], ['´', '\u0301'], ['ˆ', '\u0302'], ['˜', '\u0303'], ['¯', '\u0304'], ['˘', '\u0306'], ['˙', '\u0307'],
+  ['¨', '\u0308'], ['˚', '\u030a'], ['˝', '\u030b'], ['ˇ', '\u030c'], ['¸', '\u0327'], ['˛', '\u0328'],
 ]);
 const ACCENT = new RegExp(`[${[...COMBINING_ACCENTS.keys()].join('')}]`);
 
@@ -78,7 +68,7 @@ function isSuperscript(run: TextRun, mainRun: TextRun): boolean {
 }
 
 function toSuperscript(text: string): string {
-  return text >= '0' && text <= '9' ? SUPERSCRIPT_DIGITS[Number(text)] : text;
+  return text.replace(/\d/g, (digit) => SUPERSCRIPT_DIGITS[Number(digit)]);
 }
 
 /** Merges each spacing accent into the letter that it is drawn over, as TeX's 7-bit fonts require. */
@@ -88,13 +78,20 @@ function composeAccents(glyphs: Glyph[]): Glyph[] {
     const combiningAccent = COMBINING_ACCENTS.get(accent.text);
     if (!combiningAccent) return;
     const center = (accent.left + accent.right) / 2;
-    const letter = [composedGlyphs[index + 1], composedGlyphs[index - 1]].find(
-      (neighbor) =>
-        neighbor && neighbor.left < center && center < neighbor.right && /^\p{L}$/u.test(neighbor.text),
-    );
-    if (!letter) return;
-    letter.text = (letter.text.replace('ı', 'i') + combiningAccent).normalize('NFC');
-    letter.wordIndex = Math.min(letter.wordIndex, accent.wordIndex);
+    const isUnderAccent = (glyph: Glyph | undefined): boolean =>
+      glyph !== undefined && glyph.left < center && center < glyph.right;
+    const addAccent = (letter: string): string =>
+      (letter.replace('ı', 'i') + combiningAccent).normalize('NFC');
+    const previous = composedGlyphs[index - 1];
+    const next = composedGlyphs[index + 1];
+    if (isUnderAccent(next) && /^\p{L}/u.test(next.text)) {
+      next.text = next.text.replace(/^\p{L}/u, addAccent);
+      next.wordIndex = accent.wordIndex;
+    } else if (isUnderAccent(previous) && /\p{L}$/u.test(previous.text)) {
+      previous.text = previous.text.replace(/\p{L}$/u, addAccent);
+    } else {
+      return;
+    }
     accent.text = '';
   });
   return composedGlyphs.filter((glyph) => glyph.text !== '');

@@ -1,4 +1,4 @@
-import type { Glyph } from './glyph';
+import { countCharacters, type Glyph } from './glyph';
 import type { LineText } from './line-text';
 
 /** The text of a glyph or a space, with its direction: right to left, left to right, digit or neutral. */
@@ -21,8 +21,8 @@ const CLOSING_BRACKETS = ')]}»';
 /** Whether the paragraphs of the page run from right to left. */
 export function isRightToLeftPage(glyphs: Glyph[]): boolean {
   return (
-    glyphs.reduce((count, glyph) => count + (glyph.isRightToLeft ? 1 : 0), 0) >
-    MIN_RIGHT_TO_LEFT_SHARE * glyphs.length
+    countCharacters(glyphs.filter((glyph) => glyph.isRightToLeft)) >
+    MIN_RIGHT_TO_LEFT_SHARE * countCharacters(glyphs)
   );
 }
 

@@ -1,5 +1,5 @@
 import { isUnspacedScript } from '../../src/domain/pdf/scripts';
-import type { Glyph, TextRun } from './glyph';
+import { countCharacters, type Glyph, type TextRun } from './glyph';
 
 // Lengths are in ems. Punctuation sits off the center of its line.
 const MAX_CENTER_SHIFT = 0.6;
@@ -24,7 +24,7 @@ export function orientVerticalText(glyphs: Glyph[], pageWidth: number): Glyph[] 
   let lineRun: TextRun | undefined;
   return groupSideBySide(glyphs).flatMap((group) => {
     const { run, left, middle } = group[0];
-    if (run.direction !== 0 || group.length > MAX_UPRIGHT_NUMBER_LENGTH) return group;
+    if (run.direction !== 0 || countCharacters(group) > MAX_UPRIGHT_NUMBER_LENGTH) return group;
     const baseline =
       pageWidth - (left + group[group.length - 1].right) / 2 + CENTER_TO_BASELINE * run.fontSize;
     const isSameLine =

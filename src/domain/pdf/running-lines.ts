@@ -6,7 +6,6 @@ import {
   getRecurrenceKey,
   isInTopHalf,
   type EdgeRow,
-  type PageEdges,
 } from './edge-rows';
 import { isLargerSize, isSameSize, type BodyFont } from './font-sizes';
 import type { PageLines, TextLine } from './layout';
@@ -49,9 +48,12 @@ export async function findRunningLines(
   const sideKeys = await mapPages(pages, checkpoint, ({ sideLines }) => new Set(sideLines.map(getSideKey)));
   const comparisons = new Map<EdgeRow, RowComparison>();
   const nearbyRowsByPage = await mapPages(edges, checkpoint, (pageEdges, pageIndex) => {
-    const nearbyRows = getNearby(edges, pageIndex).flatMap(getAllRows);
-    for (const row of getAllRows(pageEdges)) comparisons.set(row, compareRow(row, nearbyRows, bodyFont));
-    return nearbyRows;
+    const nearbyEdges = getNearby(edges, pageIndex);
+    const topRows = nearbyEdges.flatMap(({ top }) => top);
+    const bottomRows = nearbyEdges.flatMap(({ bottom }) => bottom);
+    for (const row of pageEdges.top) comparisons.set(row, compareRow(row, topRows, bodyFont));
+    for (const row of pageEdges.bottom) comparisons.set(row, compareRow(row, bottomRows, bodyFont));
+    return topRows.concat(bottomRows);
   });
 
   return mapPages(pages, checkpoint, (page, pageIndex) => {
@@ -77,10 +79,6 @@ function getNearby<Item>(itemsByPage: readonly Item[], pageIndex: number): Item[
   );
 }
 
-function getAllRows({ top, bottom }: PageEdges): EdgeRow[] {
-  return top.concat(bottom);
-}
-
 function compareRow(row: EdgeRow, nearbyRows: readonly EdgeRow[], bodyFont: BodyFont): RowComparison {
   const peers = nearbyRows.filter((other) => isAtSameHeight(row, other, bodyFont));
   if (row.numberLines.length === 0 && isSetAsBody(row, bodyFont))
@@ -91,7 +89,10 @@ function compareRow(row: EdgeRow, nearbyRows: readonly EdgeRow[], bodyFont: Body
     !(NUMBERED_NOTE.test(row.lines[0].text) && !isInTopHalf(row.lines[0]));
   const hasRecurringText =
     hasKey &&
-    peers.some((peer) => peer.key === row.key || (bodyFont.isEstimated && isSimilarKey(row.key, peer.key)));
+    peers.some(
+      (peer) =>
+        peer.key === row.key || (bodyFont.isEstimated && row.isOutermost && isSimilarKey(row.key, peer.key)),
+    );
   return {
     peers,
     hasRecurringText,
@@ -111,12 +112,9 @@ function isSimilarKey(key: string, otherKey: string): boolean {
 }
 
 function isAtSameHeight(row: EdgeRow, other: EdgeRow, bodyFont: BodyFont): boolean {
-  const shift =
-    Math.abs(row.lines[0].baseline - other.lines[0].baseline) /
-    Math.min(row.lines[0].fontSize, other.lines[0].fontSize);
-  return bodyFont.isEstimated && (row.isOutermost || other.isOutermost)
-    ? row.isOutermost === other.isOutermost && shift <= MAX_SCAN_SHIFT
-    : shift <= MAX_BASELINE_SHIFT;
+  const shift = Math.abs(row.lines[0].baseline - other.lines[0].baseline) / bodyFont.size;
+  if (!bodyFont.isEstimated || !(row.isOutermost || other.isOutermost)) return shift <= MAX_BASELINE_SHIFT;
+  return row.isOutermost === other.isOutermost && shift <= MAX_SCAN_SHIFT;
 }
 
 /** Whether the row is a heading, or a sentence in body type. Estimated sizes cannot show either. */

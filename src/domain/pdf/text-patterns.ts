@@ -4,7 +4,10 @@ const MID_SENTENCE_START = /^(?:[("'‘“[]?\p{Ll}|\d{4}[a-z]?[),;])/u;
 const BULLET = /^(?:[•◦▪▫■□●○◆◇‣⁃∙▶►➢➤✓✔・\uf000-\uf0ff]|[*·] )/;
 const ENUMERATOR = /^(?:[-–—] |\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})[.)] |\[\w{1,12}\] |[⁰¹²³⁴-⁹]+ ?\p{Lu}|[①-⑳])/u;
 const CAPTION_LABEL =
-  /^(?:(?:fig(?:ur[ae]?)?|tab(?:le(?:au)?|ell[ae]|ela|la)?|abb(?:ildung)?|chart|graph|gráfico|quadro|cuadro|scheme|listing|plate|exhibit|рис(?:унок)?|таблица|rysunek|شكل|جدول)\.? ?[A-Z]?\d+(?:[.-]\d+)*(?:$|\s?[.:|–—-]| (?=[^a-zà-ÿа-я]))|[図图表] ?\d+(?:[.-]\d+)*[\s.:：])/;
+  /^(?:fig(?:ur[ae]?)?|tab(?:le(?:au)?|ell[ae]|ela|la)?|abb(?:ildung)?|chart|graph|gráfico|quadro|cuadro|scheme|listing|plate|exhibit|рис(?:унок)?|таблица|rysunek|شكل|جدول|[図图表])\.? ?[a-z]?\d+(?:[.-]\d+)*/i;
+const CAPTION_TEXT_START = /^(?:$|\s?[.:：|–—-]| (?!\p{Ll}))/u;
+// OCR layers mark a line-end hyphen with the not sign.
+const HYPHENS = '-‐¬';
 const LEADER_END = /(?:\. ?){4,}\s*[\divxlc]+$/;
 // The patterns that end in "$" need only a line's last characters, and a regular expression tries every start.
 const TAIL_LENGTH = 16;
@@ -15,7 +18,7 @@ export function endsSentence(text: string): boolean {
 }
 
 export function endsWithHyphenatedWord(text: string): boolean {
-  return /[\p{L}\p{M}][-‐¬]$/u.test(text.slice(-2));
+  return HYPHENS.includes(text[text.length - 1]) && /[\p{L}\p{M}]/u.test(text[text.length - 2] ?? '');
 }
 
 /** Whether the line ends with a dot leader and a page number, as in a table of contents. */
@@ -47,7 +50,8 @@ export function startsWithEnumerator(text: string): boolean {
 
 /** "Figure 2. Map" is a caption, and "Figure 2 shows" is not. */
 export function startsWithCaptionLabel(text: string): boolean {
-  return CAPTION_LABEL.test(text.slice(0, TAIL_LENGTH * 2).replace(/^\p{L}+/u, (word) => word.toLowerCase()));
+  const label = CAPTION_LABEL.exec(text)?.[0];
+  return label !== undefined && CAPTION_TEXT_START.test(text.slice(label.length));
 }
 
 export function isSentenceBoundary(line: string, nextLine: string): boolean {

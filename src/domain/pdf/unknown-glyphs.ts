@@ -13,17 +13,17 @@ const LIGATURE_CONTEXTS: [RegExp, string][] = [
 ];
 
 /** Replaces each glyph without a Unicode value by the ligature that completes its word, or else removes it. */
-export function repairUnknownGlyphs(text: string, { wordCounts }: Vocabulary): string {
+export function repairUnknownGlyphs(text: string, { words }: Vocabulary): string {
   if (!text.includes(UNKNOWN_GLYPH)) return text;
   const repairedText = text.replace(UNKNOWN_GLYPH_RUN, (run, offset: number) => {
     const left = getLastWord(text.slice(0, offset));
     const right = getFirstWord(text.slice(offset + run.length));
     // A symbol in a formula touches one variable at most.
     if (run.length > 1 || left.length + right.length < 2) return '';
-    const knownLigature = LIGATURES.find((ligature) => wordCounts.has(left + ligature.toLowerCase() + right));
+    const knownLigature = LIGATURES.find((ligature) => words.has(left + ligature.toLowerCase() + right));
     if (knownLigature) return knownLigature;
     // A word that is complete without the glyph stands next to a symbol.
-    if (wordCounts.has(left + right)) return '';
+    if (words.has(left + right)) return '';
     return LIGATURE_CONTEXTS.find(([context]) => context.test(`${left}|${right}`))?.[1] ?? '';
   });
   return repairedText.replace(/ {2,}/g, ' ').trim();
