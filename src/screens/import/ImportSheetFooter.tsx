@@ -1,10 +1,9 @@
 import Scissors from 'lucide-react-native/icons/scissors';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
+import { SheetBody } from '../../ui/overlay/Sheet';
 import { SwitchRow } from '../../ui/SwitchRow';
-import { SPACING } from '../../ui/theme/metrics';
 import type { CorpusOverview } from '../../use-cases/corpora/get-corpus-overview';
 import { countUnembeddedChunks, EmbedButton } from '../corpus-detail/EmbedButton';
 import type { ImportSummary } from './import-summary';
@@ -29,32 +28,34 @@ export function ImportSheetFooter({
   }
 
   if (nextStep === 'cancel') return <Button label="Cancel" variant="muted" onPress={() => queue.cancel()} />;
-  return (
-    <View style={styles.footer}>
+  const buttons = (
+    <>
       {nextStep === 'extract' && (
-        <>
-          <RowGroup style={styles.option}>
-            <SwitchRow
-              title="Leave out likely noise"
-              subtitle="Contents, index, references, copyright and licence sections"
-              isOn={excludeNoise}
-              onChange={setExcludeNoise}
-            />
-          </RowGroup>
-          <Button
-            label="Extract all with defaults"
-            icon={Scissors}
-            onPress={() => queue.extractAll({ excludeNoise })}
-          />
-        </>
+        <Button
+          label="Extract all with defaults"
+          icon={Scissors}
+          onPress={() => queue.extractAll({ excludeNoise })}
+        />
       )}
       {nextStep === 'embed' && countUnembeddedChunks(overview) > 0 && (
         <EmbedButton overview={overview} onBeforeOpen={() => queue.clear()} />
       )}
       {nextStep === 'choose-again' && <Button label="Choose another file" onPress={chooseOtherFiles} />}
       <Button label={nextStep === 'embed' ? 'Done' : 'Close'} variant="muted" onPress={() => queue.clear()} />
-    </View>
+    </>
+  );
+  return (
+    <SheetBody footer={buttons}>
+      {nextStep === 'extract' && (
+        <RowGroup>
+          <SwitchRow
+            title="Leave out likely noise"
+            subtitle="Contents, index, references, copyright and licence sections"
+            isOn={excludeNoise}
+            onChange={setExcludeNoise}
+          />
+        </RowGroup>
+      )}
+    </SheetBody>
   );
 }
-
-const styles = StyleSheet.create({ footer: { gap: SPACING.sm }, option: { marginBottom: SPACING.xs } });

@@ -41,7 +41,8 @@ export function SheetList<Item>({ items, getKey, renderRow }: SheetListProps<Ite
 
 const useStyles = createStyles((colors) => ({
   frame: {
-    flexShrink: 1,
+    // The list gives up its height before anything else in the sheet does.
+    flexShrink: 1000,
     minHeight: ESTIMATED_ROW_HEIGHT - 2 * BORDER_WIDTH,
     borderWidth: BORDER_WIDTH,
     borderColor: colors.border,

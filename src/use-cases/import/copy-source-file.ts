@@ -9,6 +9,7 @@ import { cleanLine } from '../../domain/text/clean-text';
 import type { ExternalFile } from '../../platform/external-files';
 import type { AppContext } from '../app-context';
 import { createPathWithRows } from '../files/file-transactions';
+import { assertFreeSpace } from '../files/free-space';
 import { getSourceDirectory } from '../files/storage-paths';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 import { writeFile } from '../sources/write-file';
@@ -36,15 +37,9 @@ export async function copySourceFile(
   { corpusId, file, allowDuplicate = false }: ImportInput,
   options: JobOptions<ImportProgress>,
 ): Promise<Source> {
-  const { crypto, database, fileStore } = context;
+  const { crypto, database } = context;
   const kind = await detectSourceKind(file);
-  const freeByteCount = await fileStore.getFreeByteCount();
-  if (freeByteCount < file.byteCount) {
-    throw new AppError(
-      'not-enough-space',
-      `byteCount (${file.byteCount}) exceeds ${freeByteCount} free bytes`,
-    );
-  }
+  await assertFreeSpace(context, file.byteCount);
 
   const id = crypto.createUuid();
   const directory = getSourceDirectory(corpusId, id);
