@@ -48,7 +48,7 @@ export const EXPORT_SCENARIOS: Scenario[] = [
 
       await embedCorpus(app);
       await app.press('A Year on the Salt Marsh');
-      await app.press('Source actions');
+      await app.press('Source menu');
       await app.press('Set weight for the whole source');
       await app.press('Decrease weight');
       await app.press('Decrease weight');

@@ -4,6 +4,7 @@ import type { Database } from '../database';
 import { chunks, type Chunk } from '../schema/chunks';
 import { sections, type Section } from '../schema/sections';
 import { sources } from '../schema/sources';
+import { selectPlainRows } from './plain-rows';
 
 export const CHUNK_PAGE_SIZE = 50;
 
@@ -24,25 +25,24 @@ export type ChunkPageQuery<Row> = (sectionId: string, afterOrdinal: number) => R
 /** Returns the corpus's sections in document order, with totals of their chunks that are not excluded. */
 export function listSectionsWithTotals(database: Database, corpusId: string): SectionWithTotals[] {
   const isCounted = and(eq(chunks.sectionId, sections.id), eq(chunks.excluded, false));
-  // drizzle's row mapping would take longer than the query, on the path that opens Export.
-  const rows = database.values<[string, string, string | null, number, number, string, number, number]>(sql`
-    SELECT ${sections.id}, ${sections.sourceId}, ${sections.parentId}, ${sections.included},
-      ${sections.weight}, ${sections.heading},
-      (SELECT count(*) FROM ${chunks} WHERE ${isCounted}),
-      (SELECT total(${chunks.wordCount}) FROM ${chunks} WHERE ${isCounted})
-    FROM ${sources} JOIN ${sections} ON ${sections.sourceId} = ${sources.id}
-    WHERE ${sources.corpusId} = ${corpusId}
-    ORDER BY ${sources.ordinal}, ${sections.ordinal}`);
-  return rows.map(([id, sourceId, parentId, included, weight, heading, chunkCount, wordCount]) => ({
-    id,
-    sourceId,
-    parentId,
-    included: included === 1,
-    weight,
-    heading,
-    chunkCount,
-    wordCount,
-  }));
+  const query = database
+    .select({
+      id: sections.id,
+      sourceId: sections.sourceId,
+      parentId: sections.parentId,
+      included: sections.included,
+      weight: sections.weight,
+      heading: sections.heading,
+      chunkCount: sql<number>`(SELECT count(*) FROM ${chunks} WHERE ${isCounted})`.as('chunkCount'),
+      wordCount: sql<number>`(SELECT total(${chunks.wordCount}) FROM ${chunks} WHERE ${isCounted})`.as(
+        'wordCount',
+      ),
+    })
+    .from(sources)
+    .innerJoin(sections, eq(sections.sourceId, sources.id))
+    .where(eq(sources.corpusId, corpusId))
+    .orderBy(sources.ordinal, sections.ordinal);
+  return selectPlainRows(database, query, ['included']);
 }
 
 function createPageCondition(): SQL | undefined {

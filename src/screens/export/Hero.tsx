@@ -30,5 +30,5 @@ export function Hero({ icon, tone, title, subtitle }: HeroProps): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { alignItems: 'center', paddingTop: SPACING.xs, paddingBottom: SPACING.lg },
-  title: { marginTop: SPACING.md, fontSize: 28, lineHeight: 34 },
+  title: { marginTop: SPACING.md, marginBottom: 2, fontSize: 28, lineHeight: 34 },
 });
