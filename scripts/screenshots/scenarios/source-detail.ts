@@ -1,14 +1,32 @@
 import type { AppDriver } from '../../browser/app-driver';
 import { addSources, createCorpus, embedCorpus, importDocument } from '../../browser/flows';
+import { stallPdfEngine } from '../../browser/pdf-engine-stall';
 import { HANDBOOK_EPUB } from '../curation-documents';
-import { HEDGEROW_EPUB } from '../demo-documents';
+import { createSurveyPdf, HEDGEROW_EPUB } from '../demo-documents';
 import type { Scenario } from '../scenario';
+
+// The dev entry writes its database to storage shortly after each change.
+const DATABASE_PERSIST_DELAY_MS = 1000;
 
 async function openHandbook(app: AppDriver): Promise<void> {
   await createCorpus(app, 'Field Notes');
   await addSources(app, [HEDGEROW_EPUB, HANDBOOK_EPUB]);
   await embedCorpus(app);
   await app.press(/^The Estuary Handbook/);
+}
+
+/** Corpus Detail has no link to a failed source, so its id comes from the name of its directory. */
+function findOnlySourceId({ page }: AppDriver): Promise<string> {
+  return page.evaluate(async () => {
+    const directories = [await navigator.storage.getDirectory()];
+    for (const directory of directories) {
+      for await (const entry of directory.values()) {
+        if (directory.name === 'sources') return entry.name;
+        if (entry.kind === 'directory') directories.push(entry);
+      }
+    }
+    throw new Error('The file store has no source directory');
+  });
 }
 
 export const SOURCE_DETAIL_SCENARIOS: Scenario[] = [
@@ -65,11 +83,22 @@ export const SOURCE_DETAIL_SCENARIOS: Scenario[] = [
     async run(app, capture) {
       await createCorpus(app, 'Field Notes');
       await importDocument(app, HANDBOOK_EPUB);
-      await app.waitForText(/sections · about/);
-      await capture('extraction-epub');
       await app.page.goto(app.page.url().replace('/extraction', ''));
       await app.waitForText('Not extracted yet');
       await capture('source-detail-not-extracted');
+    },
+  },
+  {
+    name: 'source-detail-error',
+    async run(app, capture) {
+      await createCorpus(app, 'Field Notes');
+      await stallPdfEngine(app, 1);
+      await app.chooseFiles('Import', [await createSurveyPdf()]);
+      await app.waitForText(/^Reading page/);
+      await app.page.waitForTimeout(DATABASE_PERSIST_DELAY_MS);
+      await app.page.goto(`/source/${await findOnlySourceId(app)}`);
+      await app.getControl('Retry').waitFor();
+      await capture('source-detail-error');
     },
   },
 ];

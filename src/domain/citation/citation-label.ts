@@ -1,4 +1,6 @@
-export interface LabelFields {
+import { AppError } from '../errors/app-error';
+
+interface LabelFields {
   title: string;
   authors: string | null;
   year: number | null;
@@ -33,8 +35,10 @@ function foldCase(label: string): string {
   return label.normalize('NFC').toUpperCase().toLowerCase();
 }
 
-export function isLabelTaken(label: string, existingLabels: readonly string[]): boolean {
-  return existingLabels.map(foldCase).includes(foldCase(label));
+/** Returns the error for a typed `label` that another source has, or null. */
+export function findLabelClash(label: string | null, otherLabels: readonly string[]): AppError | null {
+  if (label === null || !otherLabels.map(foldCase).includes(foldCase(label))) return null;
+  return new AppError('citation-label-taken', `label "${label}" belongs to another source`);
 }
 
 /** Returns "Author (Year), Title", with the first letter suffix that avoids every one of `existingLabels`. */

@@ -11,7 +11,7 @@ import { setMembership } from '../section-tree/set-membership';
 import { useAppContext } from '../shared/AppContextProvider';
 
 /** The settings as they are typed. */
-export interface SettingsForm extends Omit<ExtractionSettings, 'pageStart' | 'pageEnd'> {
+interface SettingsForm extends Omit<ExtractionSettings, 'pageStart' | 'pageEnd'> {
   pageStart: string;
   pageEnd: string;
 }

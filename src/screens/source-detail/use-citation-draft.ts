@@ -2,8 +2,9 @@ import { type } from 'arktype';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Source } from '../../db/schema/sources';
-import { getFollowingLabel, isLabelTaken } from '../../domain/citation/citation-label';
+import { findLabelClash, getFollowingLabel } from '../../domain/citation/citation-label';
 import { citationSchema, type CitationForm } from '../../domain/citation/citation-schema';
+import { getErrorMessage } from '../../domain/errors/error-messages';
 import { useToast } from '../../ui/overlay/ToastProvider';
 import { updateCitation } from '../../use-cases/citation/update-citation';
 import type { SourceOverview } from '../../use-cases/weights/get-source-overview';
@@ -39,8 +40,8 @@ function validateForm(form: CitationForm, otherLabels: readonly string[]): Citat
   if (citation instanceof type.errors) {
     return Object.fromEntries(citation.map((error) => [error.path[0], error.message]));
   }
-  const isTaken = citation.customLabel !== null && isLabelTaken(citation.customLabel, otherLabels);
-  return isTaken ? { customLabel: 'Another source in this corpus already uses this label.' } : {};
+  const clash = findLabelClash(citation.customLabel, otherLabels);
+  return clash ? { customLabel: getErrorMessage(clash) } : {};
 }
 
 /** Holds typed text apart from the stored source, so that reloading the source never replaces it. */

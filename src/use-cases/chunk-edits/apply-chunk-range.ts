@@ -97,7 +97,7 @@ async function rechunkSource(
       plans.flatMap((plan) => plan.newParagraphs ?? []),
     );
     writeChunkChanges(database, plans);
-    refreshSourceStatuses(database, source.corpusId);
+    refreshSourceStatuses(database, source.corpusId, [source.id]);
     markCorpusEdited(database, source.corpusId);
   });
 }

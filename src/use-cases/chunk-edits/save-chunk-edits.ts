@@ -61,7 +61,7 @@ export function saveChunkEdits(
       }),
     );
     writeChunkChanges(database, [diffChunks(storedChunks, newChunks)]);
-    refreshSourceStatuses(database, corpusId);
+    refreshSourceStatuses(database, corpusId, [sourceId]);
     markCorpusEdited(database, corpusId);
   });
 }

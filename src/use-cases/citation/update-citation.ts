@@ -4,7 +4,7 @@ import { markCorpusEdited } from '../../db/queries/change-tracking';
 import { getSource } from '../../db/queries/records';
 import { listOtherLabels, updateSourceRow } from '../../db/queries/source-rows';
 import type { Source } from '../../db/schema/sources';
-import { getFollowingLabel, isLabelTaken } from '../../domain/citation/citation-label';
+import { findLabelClash, getFollowingLabel } from '../../domain/citation/citation-label';
 import { citationSchema, type CitationForm } from '../../domain/citation/citation-schema';
 import { AppError } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
@@ -18,9 +18,8 @@ export function updateCitation({ database }: AppContext, sourceId: string, form:
   runTransaction(database, () => {
     const source = getSource(database, sourceId);
     const otherLabels = listOtherLabels(database, source.corpusId, sourceId);
-    if (customLabel !== null && isLabelTaken(customLabel, otherLabels)) {
-      throw new AppError('citation-label-taken', `customLabel "${customLabel}" belongs to another source`);
-    }
+    const clash = findLabelClash(customLabel, otherLabels);
+    if (clash) throw clash;
     updateSourceRow(database, sourceId, {
       ...fields,
       citationLabel: customLabel ?? getFollowingLabel(source, fields, otherLabels),

@@ -162,6 +162,16 @@ describe('a first extraction', () => {
     });
   });
 
+  it("counts the corpus's other sources against its chunk limit", async () => {
+    const document = createSingleChapterEpub(new Array(11).fill(300));
+    const { sources } = await seedCorpus(context, { documents: [document, document], stage: 'imported' });
+    await saveExtraction(context, { sourceId: sources[0].id });
+
+    await expect(saveExtraction(context, { sourceId: sources[1].id })).rejects.toMatchObject({
+      code: 'too-many-chunks',
+    });
+  });
+
   it("refuses to exceed the corpus's chunk limit", async () => {
     const { sourceId } = await seedSource(createSingleChapterEpub(new Array(21).fill(300)));
 

@@ -16,7 +16,7 @@ import { AppError } from '../../domain/errors/app-error';
 import { getSectionKeys } from '../../domain/sections/section-keys';
 import { DEFAULT_WEIGHT } from '../../domain/weights/weights';
 import type { AppContext } from '../app-context';
-import { assertChunkLimit } from '../chunk-edits/chunk-limit';
+import { assertChunkCount, assertChunkLimit } from '../chunk-edits/chunk-limit';
 import { createChunk, createParagraph } from '../chunk-edits/new-rows';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 import type { ParsedSource } from './parse-source';
@@ -69,6 +69,8 @@ async function buildSourceRows(
       document.pageLabels,
       checkpoint,
     );
+    // Stops an oversized document early. The transaction also counts the corpus's other chunks.
+    assertChunkCount(result.chunks.length + spans.length);
     const chunkFields = {
       corpusId: corpus.id,
       sourceId,
