@@ -4,6 +4,7 @@ import { chunks } from '../schema/chunks';
 import { sections, type Section } from '../schema/sections';
 import { sources } from '../schema/sources';
 import { EMPTY_CHUNK_COUNTS, type ChunkCounts } from './chunk-counts';
+import { selectPlainRows } from './plain-rows';
 
 /** Maps the id of each of the corpus's sources that has chunks to its counts. */
 export function countChunksBySource(database: Database, corpusId: string): Map<string, ChunkCounts> {
@@ -33,17 +34,17 @@ export function listSectionWordCounts(database: Database, corpusId: string): Sec
     .select({ wordCount: sql`total(${chunks.wordCount})` })
     .from(chunks)
     .where(and(eq(chunks.sectionId, sections.id), eq(chunks.excluded, false)));
-  return database
+  const query = database
     .select({
       id: sections.id,
       sourceId: sections.sourceId,
       parentId: sections.parentId,
       included: sections.included,
       weight: sections.weight,
-      wordCount: sql<number>`${wordCount}`,
+      wordCount: sql<number>`${wordCount}`.as('wordCount'),
     })
     .from(sources)
     .innerJoin(sections, eq(sections.sourceId, sources.id))
-    .where(eq(sources.corpusId, corpusId))
-    .all();
+    .where(eq(sources.corpusId, corpusId));
+  return selectPlainRows(database, query, ['included']);
 }
