@@ -24,8 +24,6 @@ export interface StagedBundle {
   row: CorpusExport;
 }
 
-export { assertFreeSpace } from '../files/free-space';
-
 /** Writes the canonical file and reads it back. The caller moves or deletes it; a failure leaves no file. */
 export async function stageBundle(
   context: AppContext,
