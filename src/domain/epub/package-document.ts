@@ -8,7 +8,7 @@ import { findElements, hasToken, readXmlTree, type XmlElement } from './xml-tree
 const NCX_MEDIA_TYPE = 'application/x-dtbncx+xml';
 const BINARY_MEDIA_TYPE = /^(?:image\/(?!svg)|audio\/|video\/|application\/pdf)/;
 
-export interface ManifestItem {
+interface ManifestItem {
   id: string;
   mediaType: string;
   properties: string | undefined;

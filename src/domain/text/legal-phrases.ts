@@ -26,7 +26,7 @@ const LICENCE_PHRASES = [
 ];
 
 const LEGAL_WORD =
-  /copyright|©|licen[cs]|lizenz|right|droit|recht|derecho|прав|permission|warrant|garant|liab|trademark|publish|fiction|reproduc/i;
+  /copyright|©|licen[cs]|lizenz|\brights\b|\bdroits\b|\brechte\b|derechos|права|permission|warrant|garant|\bliab|trademark|publish|fiction|reproduc/i;
 // Shorter paragraphs on a copyright page are names, addresses and printing details.
 const MIN_PROSE_LENGTH = 160;
 
