@@ -2,10 +2,9 @@ import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArchiveX from 'lucide-react-native/icons/archive-x';
 import Library from 'lucide-react-native/icons/library';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { hasErrorCode } from '../../domain/errors/app-error';
 import { getErrorMessage } from '../../domain/errors/error-messages';
-import type { ExternalFile } from '../../platform/external-files';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
@@ -13,31 +12,18 @@ import { formatRecentDate } from '../../ui/format';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
-import { CorpusExistsError, restoreBackup, type RestoredCorpus } from '../../use-cases/backup/restore-backup';
+import { CorpusExistsError, restoreBackup } from '../../use-cases/backup/restore-backup';
 import { JobFooter } from '../export/JobFooter';
 import { useAppContext } from '../shared/AppContextProvider';
-import { useAppMutation } from '../shared/use-app-mutation';
-import { useJob } from '../shared/use-job';
+import { usePickedFileJob } from '../shared/use-picked-file-job';
 import { getProgressFraction } from './progress-fraction';
 import { RestoreFinished } from './RestoreFinished';
 
 export function RestoreScreen(): ReactElement {
   const { haptics } = useAppContext();
-  const [fileName, setFileName] = useState('');
-  const job = useJob<ExternalFile, RestoredCorpus>(
-    (context, file, options) => restoreBackup(context, file, options).finally(() => file.release()),
-    { onSuccess: () => haptics.playHaptic('success') },
-  );
-  const picking = useAppMutation(
-    ({ documentPicker }) => documentPicker.pickFiles({ filter: 'any', allowsMultiple: false }),
-    {
-      onSuccess: (files) => {
-        if (files.length === 0) return;
-        setFileName(files[0].name);
-        job.run(files[0]);
-      },
-    },
-  );
+  const { job, fileName, pickFile } = usePickedFileJob(restoreBackup, {
+    onSuccess: () => haptics.playHaptic('success'),
+  });
   if (job.result) return <RestoreFinished restored={job.result} />;
 
   const footer = job.isRunning ? (
@@ -47,7 +33,7 @@ export function RestoreScreen(): ReactElement {
       onCancel={job.cancel}
     />
   ) : (
-    <Button label={job.error ? 'Choose another file' : 'Choose a backup'} onPress={picking.run} />
+    <Button label={job.error ? 'Choose another file' : 'Choose a backup'} onPress={pickFile} />
   );
   return (
     <Screen title="Restore a backup" footer={footer}>

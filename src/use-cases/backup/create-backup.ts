@@ -8,7 +8,7 @@ import { getExportEntryNames, getSourceEntryNames } from '../../domain/backup/en
 import { sanitizeFileName } from '../../domain/bundle/sanitize-file-name';
 import { AppError } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
-import { assertFreeSpace } from '../export/bundle-file';
+import { assertFreeSpace } from '../files/free-space';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 import { writeFile } from '../sources/write-file';
 import { BACKUP_DIRECTORY, deleteBackupFile, type BackupFile } from './backup-file';

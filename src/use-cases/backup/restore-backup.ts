@@ -16,7 +16,7 @@ import { ContentChecker } from '../../domain/backup/content-checker';
 import type { ByteSource } from '../../domain/byte-source';
 import { AppError, hasErrorCode } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
-import { assertFreeSpace } from '../export/bundle-file';
+import { assertFreeSpace } from '../files/free-space';
 import { createPathWithRows } from '../files/file-transactions';
 import { getCorpusDirectory } from '../files/storage-paths';
 import type { JobOptions } from '../jobs/job';
