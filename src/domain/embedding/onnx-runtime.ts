@@ -2,7 +2,7 @@ import type { InferenceSession, TensorConstructor } from 'onnxruntime-common';
 
 export type ModelAssetName = 'encoder' | 'scorer';
 
-export interface OnnxModel {
+interface OnnxModel {
   session: InferenceSession;
   Tensor: TensorConstructor;
 }
