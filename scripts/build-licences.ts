@@ -10,7 +10,7 @@ interface Licence {
   paragraphs: string[];
 }
 
-const LICENCE_FILE_PATTERN = /^(licen[cs]e|notice)/i;
+const LICENCE_FILE_PATTERN = /^(licen[cs]e|notice)[^/]*$|^dist\/3rd-party/i;
 
 const WORD_VECTORS_LICENCE: Licence = {
   name: 'GloVe word vectors',
@@ -33,7 +33,7 @@ function readLicence(name: string): Licence {
   const { license } = JSON.parse(readFileSync(path.join(directory, 'package.json'), 'utf8')) as {
     license: string;
   };
-  const paragraphs = readdirSync(directory)
+  const paragraphs = readdirSync(directory, { recursive: true, encoding: 'utf8' })
     .filter((fileName) => LICENCE_FILE_PATTERN.test(fileName))
     .flatMap((fileName) => splitParagraphs(readFileSync(path.join(directory, fileName), 'utf8')));
   return {
