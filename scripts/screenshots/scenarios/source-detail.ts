@@ -47,7 +47,7 @@ export const SOURCE_DETAIL_SCENARIOS: Scenario[] = [
       await app.page.getByRole('alert').waitFor({ state: 'hidden' });
       await app.scrollBy(-2000);
       await capture('source-detail', { isMainScreen: true });
-      await app.scrollBy(420);
+      await app.scrollBy(390);
       await capture('source-detail-weights', { isMainScreen: true });
       await app.press('Re-extract');
       await capture('source-detail-re-extract');
@@ -83,6 +83,7 @@ export const SOURCE_DETAIL_SCENARIOS: Scenario[] = [
     async run(app, capture) {
       await createCorpus(app, 'Field Notes');
       await importDocument(app, HANDBOOK_EPUB);
+      await app.page.waitForTimeout(DATABASE_PERSIST_DELAY_MS);
       await app.page.goto(app.page.url().replace('/extraction', ''));
       await app.waitForText('Not extracted yet');
       await capture('source-detail-not-extracted');

@@ -27,17 +27,17 @@ export function ChunkEditorScreen({ sectionId, chunkId }: ChunkEditorScreenProps
   const query = useAppQuery(['section-chunks', sectionId], (context) => getSectionChunks(context, sectionId));
   if (!query.isSuccess) return <QueryFallback query={query} />;
   if (query.data.chunks.length === 0) return <EmptySection section={query.data} />;
-  return <ChunkEditor key={sectionId} storedSection={query.data} chunkId={chunkId} />;
+  return <ChunkEditor key={sectionId} initialSection={query.data} chunkId={chunkId} />;
 }
 
 function ChunkEditor({
-  storedSection,
+  initialSection,
   chunkId,
 }: {
-  storedSection: SectionChunks;
+  initialSection: SectionChunks;
   chunkId?: string;
 }): ReactElement {
-  const draft = useChunkDraft(storedSection);
+  const draft = useChunkDraft(initialSection);
   const { section, history, items } = draft;
   const initialOrdinal = section.chunks.find((chunk) => chunk.id === chunkId)?.firstParagraphOrdinal;
   const { listRef, focusedOrdinal, revealRow, jumpToOutOfRange } = useEditorScroll(

@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
   status: { flex: 1, alignItems: 'center', justifyContent: 'center' },
   saveLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   summary: { flex: 1 },
-  saveButton: { minWidth: '36%' },
+  saveButton: { minWidth: '30%' },
 });

@@ -46,19 +46,21 @@ function createItems(section: SectionChunks, chunks: readonly DraftChunk[]): Edi
   );
 }
 
-export function useChunkDraft(storedSection: SectionChunks): ChunkDraft {
-  const { haptics } = useAppContext();
+function createSectionHistory(section: SectionChunks): EditHistory {
+  return createEditHistory(section.chunks, section.rows.length);
+}
+
+export function useChunkDraft(initialSection: SectionChunks): ChunkDraft {
+  const context = useAppContext();
   const showToast = useToast();
-  const createInitialHistory = (): EditHistory =>
-    createEditHistory(storedSection.chunks, storedSection.rows.length);
-  const [section, setSection] = useState(storedSection);
-  const [history, setHistory] = useState(createInitialHistory);
+  const [section, setSection] = useState(initialSection);
+  const [history, setHistory] = useState(() => createSectionHistory(initialSection));
   const chunks = useMemo(() => getDraftChunks(section, getSpans(history.marks)), [section, history.marks]);
   const items = useMemo(() => createItems(section, chunks), [section, chunks]);
 
   // The history outlives a save, so a saved edit can still be undone.
   const saving = useAppMutation(
-    (context) => {
+    () => {
       const { sectionId, layoutVersion } = section;
       saveChunkEdits(context, { sectionId, layoutVersion, spans: getSpans(history.marks) });
       return getSectionChunks(context, sectionId);
@@ -80,13 +82,14 @@ export function useChunkDraft(storedSection: SectionChunks): ChunkDraft {
     items,
     changedCount: chunks.filter((chunk) => chunk.isChanged).length,
     applyAction: (action) => {
-      haptics.playHaptic('boundary-edit');
+      context.haptics.playHaptic('boundary-edit');
       setHistory((current) => applyEditAction(current, action));
     },
     saving,
     reloadSection: () => {
-      setSection(storedSection);
-      setHistory(createInitialHistory());
+      const latestSection = getSectionChunks(context, section.sectionId);
+      setSection(latestSection);
+      setHistory(createSectionHistory(latestSection));
       saving.reset();
     },
   };
