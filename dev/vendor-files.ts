@@ -1,10 +1,12 @@
 import { cpSync } from 'node:fs';
 import path from 'node:path';
 
+const SQLITE_DIRECTORY = path.dirname(require.resolve('@sqlite.org/sqlite-wasm/package.json'));
+
 // Metro cannot bundle these libraries, so the dev entry imports them by URL from /vendor.
 const VENDOR_FILE_PATHS = [
-  'node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.mjs',
-  'node_modules/@sqlite.org/sqlite-wasm/sqlite-wasm/jswasm/sqlite3.wasm',
+  path.join(SQLITE_DIRECTORY, 'sqlite-wasm/jswasm/sqlite3.mjs'),
+  path.join(SQLITE_DIRECTORY, 'sqlite-wasm/jswasm/sqlite3.wasm'),
   'node_modules/onnxruntime-web/dist/ort.wasm.bundle.min.mjs',
   'node_modules/onnxruntime-web/dist/ort-wasm-simd-threaded.wasm',
 ];

@@ -2,7 +2,7 @@ import type { SqliteValue } from '../../src/db/sqlite-client';
 
 // The parts of @sqlite.org/sqlite-wasm that the dev entry calls. Version 3.41 ships no declarations.
 
-export interface WasmStatement {
+interface WasmStatement {
   bind(parameters: SqliteValue[]): void;
   step(): boolean;
   /** Fills and returns `row`. */

@@ -1,10 +1,10 @@
-export interface Sha256Hasher {
+interface Sha256Hasher {
   update(bytes: Uint8Array): void;
   /** Returns the digest as lowercase hex. */
   digestHex(): string;
 }
 
-export interface SigningKeyPair {
+interface SigningKeyPair {
   /** The raw 32 bytes of the Ed25519 public key. */
   publicKey: Uint8Array;
   /** An adapter-specific encoding, only for `SecretStore` and `signMessage`. */

@@ -21,7 +21,7 @@ import { createFakeAppState } from '../fakes/fake-system-services';
 import { createStoredFile } from '../fakes/memory-file-store';
 
 jest.mock('react-native', () => ({ View: 'View', StyleSheet: { create: (styles: unknown) => styles } }));
-jest.mock('react-native-webview', () => require('../fakes/chromium-webview'));
+jest.mock('react-native-webview', () => jest.requireActual('../fakes/chromium-webview'));
 // Silences the renderer's deprecation notice, as React Native's Jest preset does.
 Object.assign(globalThis, { IS_REACT_NATIVE_TEST_ENVIRONMENT: true });
 

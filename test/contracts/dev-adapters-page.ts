@@ -19,6 +19,7 @@ import { SQLITE_CLIENT_CONTRACT } from './sqlite-client-contract';
 
 const fetchBlob = async (name: string) => (await fetch(`/${name}`)).blob();
 
+/** @public The persistence tests call it inside the page. */
 export async function openSqliteClient() {
   const directory = await navigator.storage.getDirectory();
   return createWasmSqliteClient(await directory.getFileHandle('library.db', { create: true }));

@@ -1,8 +1,11 @@
 import type { Browser, Page } from 'playwright-core';
 import { useEffect, useImperativeHandle, useState, type Ref } from 'react';
 
+interface WebViewHandle {
+  injectJavaScript(script: string): void;
+}
+
 interface WebViewProps {
-  ref: Ref<{ injectJavaScript(script: string): void }>;
   source: { html: string };
   onMessage(event: { nativeEvent: { data: string } }): void;
   onRenderProcessGone(): void;
@@ -29,9 +32,9 @@ async function openPage({ source, onMessage, onRenderProcessGone }: WebViewProps
 }
 
 /** Stands in for react-native-webview's component, with a Chromium page as the native view. */
-export function WebView(props: WebViewProps): null {
+export function WebView({ ref, ...props }: WebViewProps & { ref: Ref<WebViewHandle> }): null {
   const [pendingPage] = useState(() => openPage(props));
-  useImperativeHandle(props.ref, () => ({
+  useImperativeHandle(ref, () => ({
     // As on a phone, a script that cannot run reports nothing.
     injectJavaScript: (script) => void pendingPage.then((page) => page.evaluate(script)).catch(() => {}),
   }));
