@@ -30,7 +30,7 @@ export const SEARCH_SCENARIOS: Scenario[] = [
       await app.goBack();
       await embedCorpus(app);
       await app.press('Search Test');
-      await app.waitForText('Ask what a reader would ask');
+      await app.waitForText('Search like a reader');
       await capture('search-idle');
 
       await app.enterText('Search', '🦦 ?');

@@ -4,6 +4,7 @@ import { chunks } from '../schema/chunks';
 import { sections, type Section } from '../schema/sections';
 import { sources } from '../schema/sources';
 import { keywordIndex } from './keyword-index';
+import { selectPlainRows } from './plain-rows';
 
 export type MatrixRow = [
   rowId: number,
@@ -47,13 +48,13 @@ export function listSectionWeights(
   corpusId: string,
 ): Pick<Section, 'id' | 'parentId' | 'included' | 'weight'>[] {
   const { id, parentId, included, weight } = sections;
-  return database
+  const query = database
     .select({ id, parentId, included, weight })
     .from(sources)
     .innerJoin(sections, eq(sections.sourceId, sources.id))
     .where(eq(sources.corpusId, corpusId))
-    .orderBy(asc(sources.ordinal), asc(sections.ordinal))
-    .all();
+    .orderBy(asc(sources.ordinal), asc(sections.ordinal));
+  return selectPlainRows(database, query, ['included']);
 }
 
 export function listExcludedRowIds(database: Database, corpusId: string): number[] {

@@ -11,9 +11,3 @@ const STOP_WORDS = new Set(
 export function selectKeywords({ terms }: TokenizedText): string[] {
   return terms.filter((term) => !STOP_WORDS.has(term));
 }
-
-export function countKeywords(text: TokenizedText): Map<string, number> {
-  const frequencies = new Map<string, number>();
-  for (const keyword of selectKeywords(text)) frequencies.set(keyword, (frequencies.get(keyword) ?? 0) + 1);
-  return frequencies;
-}

@@ -6,7 +6,7 @@ import {
   type CitedChunk,
 } from '../../db/queries/passages';
 import { getSection } from '../../db/queries/records';
-import { listSectionWeights } from '../../db/queries/search-matrix';
+import { listSourceSections } from '../../db/queries/section-rows';
 import type { PageRegion } from '../../domain/parsed-document';
 import { getEffectiveWeights } from '../../domain/weights/weights';
 import type { AppContext } from '../app-context';
@@ -26,7 +26,7 @@ export interface Passage {
 export function getPassage({ database }: AppContext, chunkId: string): Passage {
   const chunk = getCitedChunk(database, chunkId);
   const section = getSection(database, chunk.sectionId);
-  const effectiveWeights = getEffectiveWeights(listSectionWeights(database, chunk.corpusId));
+  const effectiveWeights = getEffectiveWeights(listSourceSections(database, chunk.source.id));
   return {
     chunk,
     previousChunk: findAdjacentChunk(database, chunk, section.ordinal, 'previous'),

@@ -1,7 +1,7 @@
 import type { Database } from '../../db/database';
 import { findChunkContaining } from '../../db/queries/passages';
 import { listSavedChecks } from '../../db/queries/saved-checks';
-import { listSectionWeights } from '../../db/queries/search-matrix';
+import { listSourceSections } from '../../db/queries/section-rows';
 import { listSources } from '../../db/queries/source-rows';
 import type { SavedCheck } from '../../db/schema/saved-checks';
 import type { Source } from '../../db/schema/sources';
@@ -34,7 +34,7 @@ function diagnoseDrop(database: Database, check: SavedCheck): CheckOutcome {
   const chunk = findChunkContaining(database, check.sourceId, check.anchorText);
   if (chunk === undefined) return { outcome: 'missing', chunk: null };
   if (chunk.excluded) return { outcome: 'excluded', chunk };
-  const weight = getEffectiveWeights(listSectionWeights(database, check.corpusId)).get(chunk.sectionId);
+  const weight = getEffectiveWeights(listSourceSections(database, check.sourceId)).get(chunk.sectionId);
   if (weight === 0) return { outcome: 'zero-weight', chunk };
   return { outcome: chunk.status === 'embedded' ? 'outranked' : 'unembedded', chunk };
 }

@@ -5,10 +5,11 @@ import { getCorpus } from '../../db/queries/records';
 import type { Corpus } from '../../db/schema/corpora';
 import type { Checkpoint } from '../../domain/checkpoint';
 import type { TokenizedText } from '../../domain/embedding/embedder';
+import { countTerms } from '../../domain/embedding/term-encoder';
 import { AppError, hasErrorCode } from '../../domain/errors/app-error';
 import { KeywordBlender } from '../../domain/search/blend';
 import type { ChunkMatrix } from '../../domain/search/chunk-matrix';
-import { countKeywords } from '../../domain/search/keywords';
+import { selectKeywords } from '../../domain/search/keywords';
 import { rankChunks, type RankedChunk } from '../../domain/search/rank-chunks';
 import type { SearchMode } from '../../domain/search/search-mode';
 import type { AppContext } from '../app-context';
@@ -52,7 +53,7 @@ async function scoreKeywords(
   checkpoint: Checkpoint,
 ): Promise<KeywordBlender> {
   const blender = new KeywordBlender(matrix);
-  for (const [keyword, queryFrequency] of countKeywords(query)) {
+  for (const [keyword, queryFrequency] of countTerms(selectKeywords(query))) {
     blender.addKeyword(listKeywordOccurrences(database, keyword), queryFrequency);
     await checkpoint();
   }
