@@ -12,7 +12,7 @@ const MIN_UNREPORTED_SPACE_WIDTH = 0.3;
 const MIN_REPORTED_SPACE_WIDTH = 0.1;
 const MIN_UNDRAWN_SPACE_WIDTH = 0.45;
 // Latin terms and code are common in right-to-left prose, and the converse is rare.
-const MIN_RIGHT_TO_LEFT_SHARE = 0.25;
+const MIN_RIGHT_TO_LEFT_SHARE = 0.3;
 // Tanwin ends a word, and its displaced origin can hide the space after it.
 const WORD_FINAL_MARK = /\u0627\u064b(?=\p{L})/gu;
 const OPENING_BRACKETS = '([{«';

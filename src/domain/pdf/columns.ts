@@ -1,15 +1,16 @@
 import type { Checkpoint } from '../checkpoint';
 import type { Column, LayoutPage, PageLines, Row } from './layout';
 import { splitIntoColumns } from './reading-order';
+import { isWide } from './row-measures';
 import { createRows } from './rows';
 import { addToGroup, getMedian } from './statistics';
+import { endsSentence, startsMidSentence } from './text-patterns';
 
 // Lengths are in ems. Rows within this distance of each other reach the same margin, even in ragged text.
 const RIGHT_EDGE_TOLERANCE = 1.2;
 const LEFT_EDGE_TOLERANCE = 0.4;
 // One or two rows may overflow the margin, as a long URL does.
 const MIN_EDGE_ROW_COUNT = 3;
-const MIN_PROSE_ROW_WIDTH = 8;
 const MAX_NARROW_COLUMN_WIDTH = 25;
 const MAX_INDENT = 3;
 
@@ -38,8 +39,7 @@ export async function findColumns(pages: readonly PageLines[], checkpoint: Check
     [...rightMarginsByLayout].map(([key, margins]) => [key, getMedian(margins) ?? 0]),
   );
   for (const column of columnsWithoutMargin) {
-    column.right =
-      usualMargins.get(getLayoutKey(column.page)) ?? Math.max(column.right, getMirroredMargin(column));
+    column.right = usualMargins.get(getLayoutKey(column.page)) ?? guessRightMargin(column);
   }
   return columns;
 }
@@ -61,9 +61,12 @@ function getLayoutKey(page: LayoutPage): string {
   return `${page.number % 2} ${Math.round(page.width)}`;
 }
 
-/** Assumes a right margin at most twice as wide as the left one. */
-function getMirroredMargin({ page, left }: Column): number {
-  return page.width - 2 * left;
+/** Takes the longest row if a sentence visibly wraps. Otherwise assumes a margin at most twice the left one. */
+function guessRightMargin({ page, rows, left, right }: Column): number {
+  const hasWrap = rows.some(
+    (row, index) => isWide(row) && !endsSentence(row.text) && startsMidSentence(rows[index + 1]?.text ?? ''),
+  );
+  return hasWrap ? right : Math.max(right, page.width - 2 * left);
 }
 
 function getMaxRight(rows: Row[]): number {
@@ -72,7 +75,7 @@ function getMaxRight(rows: Row[]): number {
 
 function findRightMargin(rows: Row[]): number | undefined {
   const proseRows = rows
-    .filter((row) => row.cellCount === 1 && row.right - row.left >= MIN_PROSE_ROW_WIDTH * row.fontSize)
+    .filter((row) => row.cellCount === 1 && isWide(row))
     .sort((a, b) => b.right - a.right);
   const maxOverflowCount = Math.max(MIN_EDGE_ROW_COUNT, proseRows.length / 8);
   const index = proseRows.findIndex(

@@ -30,18 +30,28 @@ export async function separateMargins(
 ): Promise<SeparatedPage[]> {
   const runningLines = await findRunningLines(pages, bodyFont, checkpoint);
   const repeatedLines = await findRepeatedLines(pages, checkpoint);
-  return mapPages(pages, checkpoint, ({ page, lines, sideLines }, pageIndex) => {
-    const isMarginLine = (line: TextLine): boolean =>
-      repeatedLines.has(line) || runningLines[pageIndex].includes(line);
-    const marginLines = lines.concat(sideLines).filter(isMarginLine);
-    return {
-      page,
-      lines: lines.filter((line) => !marginLines.includes(line)),
-      sideLines: sideLines.filter((line) => !marginLines.includes(line)),
-      headerLines: marginLines.filter((line) => parsePageNumber(line.text) === null),
-      pageNumberLines: marginLines.filter((line) => parsePageNumber(line.text) !== null),
-    };
+  const separatedPages = await mapPages(pages, checkpoint, (page, pageIndex) => {
+    const pageRunningLines = new Set(runningLines[pageIndex]);
+    return separatePage(page, (line) => repeatedLines.has(line) || pageRunningLines.has(line));
   });
+  // If nothing is left, the pages are copies of one text and have no headers.
+  return separatedPages.some(({ lines }) => lines.length > 0)
+    ? separatedPages
+    : pages.map((page) => separatePage(page, () => false));
+}
+
+function separatePage(
+  { page, lines, sideLines }: PageLines,
+  isMarginLine: (line: TextLine) => boolean,
+): SeparatedPage {
+  const marginLines = lines.concat(sideLines).filter(isMarginLine);
+  return {
+    page,
+    lines: lines.filter((line) => !isMarginLine(line)),
+    sideLines: sideLines.filter((line) => !isMarginLine(line)),
+    headerLines: marginLines.filter((line) => parsePageNumber(line.text) === null),
+    pageNumberLines: marginLines.filter((line) => parsePageNumber(line.text) !== null),
+  };
 }
 
 /** Puts back, as side lines, the margin lines that `options` keep. There they interrupt no paragraph. */

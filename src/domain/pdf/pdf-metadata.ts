@@ -31,6 +31,8 @@ const YEAR_STATEMENTS = [
   /\bpublished(?: online)?:? .{0,24}\d{4}/i,
   /(?:©|\(c\)|copyright)\D{0,40}\d{4}(?:\s*[,–-]+\s*\d{4})*/i,
 ];
+// Symbol fonts map their asterisks into the private use area.
+const TRAILING_NOTE_MARKER = /[\s*∗†‡⁰¹²³⁴-⁹\uf000-\uf0ff]+$/;
 // The copyright page follows the half title and the title page.
 const IMPRINT_PAGE_COUNT = 6;
 const MAX_TITLE_LENGTH = 300;
@@ -89,10 +91,7 @@ function findLargestText(page: PdfPage): string | null {
   const isCoverPage = wordLines.length <= 3 && !/\.$/.test(titleRows.at(-1)?.text ?? '.');
   if (titleSize < MIN_TITLE_SIZE_RATIO * usualSize && !isCoverPage) return null;
   const title = cleanLine(
-    titleRows
-      .reduce(appendRow, '')
-      .replaceAll(UNKNOWN_GLYPH, '')
-      .replace(/[*†‡⁰¹²³⁴-⁹]+$/, ''),
+    titleRows.reduce(appendRow, '').replaceAll(UNKNOWN_GLYPH, '').replace(TRAILING_NOTE_MARKER, ''),
   );
   return title === '' || title.length > MAX_TITLE_LENGTH ? null : title;
 }
