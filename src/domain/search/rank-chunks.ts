@@ -1,6 +1,6 @@
 import type { WeightedMatrix } from './chunk-matrix';
 
-export const MAX_RESULT_COUNT = 10;
+const MAX_RESULT_COUNT = 10;
 
 const MAX_SCORE = 1.5;
 const BOOST_PER_WEIGHT = 0.25;
