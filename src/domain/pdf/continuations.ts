@@ -1,4 +1,5 @@
 import type { Checkpoint } from '../checkpoint';
+import { CHECKPOINT_INTERVAL } from './checkpoints';
 import { isLargerSize, isSameSize } from './font-sizes';
 import type { Block, BlockChain } from './layout';
 import { endsEarly, getFilledFraction, getLastRow, isBold, isWide } from './row-measures';
@@ -28,6 +29,7 @@ interface Search {
 // Tables and plates can fill several pages in the middle of a sentence. A footnote continues on the next page.
 const MAX_SKIPPED_PAGE_COUNT = 8;
 const MAX_SKIPPED_BLOCK_COUNT = 1000;
+const MAX_NOTE_SKIPPED_BLOCK_COUNT = 60;
 // In line pitches. A picture without a caption leaves at least this gap.
 const MIN_FIGURE_GAP = 3.5;
 // A sentence that runs on from a shorter row than this leads into a display, not into another column.
@@ -48,7 +50,7 @@ export async function chainBlocks(
   const chainsByContinuation = new Map<Block, BlockChain>();
   for (let index = 0; index < blocks.length; index++) {
     const block = blocks[index];
-    if (block.column !== blocks[index - 1]?.column) await checkpoint();
+    if (index % CHECKPOINT_INTERVAL === 0) await checkpoint();
     const chain = chainsByContinuation.get(block) ?? [];
     if (chain.length === 0) chains.push(chain);
     chain.push(block);
@@ -71,7 +73,10 @@ function findContinuation(
     return undefined;
   const isBody = isSameSize(getFontSize(block), typography.bodyFontSize);
   const lastPage = lastRow.page.number + (isBody ? MAX_SKIPPED_PAGE_COUNT : 1);
-  const endIndex = Math.min(blocks.length, index + MAX_SKIPPED_BLOCK_COUNT);
+  const endIndex = Math.min(
+    blocks.length,
+    index + (isBody ? MAX_SKIPPED_BLOCK_COUNT : MAX_NOTE_SKIPPED_BLOCK_COUNT),
+  );
   const search: Search = {
     block,
     isMidSentence: !endsSentence(lastRow.text),

@@ -1,3 +1,4 @@
+import type { Checkpoint } from '../checkpoint';
 import { getNumberingDepth } from './headings';
 import type { BlockChain, SectionAnchor } from './layout';
 import { isBold } from './row-measures';
@@ -15,38 +16,37 @@ const TITLE_PAGE_COUNT = 1;
 const MIN_HEADING_COUNT = 2;
 
 /** Turns headings into section starts, with a level for each style, from the most prominent. */
-export function createDetectedAnchors(
+export async function createDetectedAnchors(
   headings: readonly HeadingParagraph[],
   pageCount: number,
-): SectionAnchor[] {
-  const headingsByProminence = new Map<number, HeadingParagraph[]>();
-  for (const heading of headings) addToGroup(headingsByProminence, getProminence(heading), heading);
-  const isSectionStyle = (group: HeadingParagraph[]): boolean =>
-    group.length >= MIN_HEADING_COUNT &&
-    (pageCount <= TITLE_PAGE_COUNT || getPage(group[group.length - 1]) > TITLE_PAGE_COUNT);
-  const levels = [...headingsByProminence]
-    .filter(([, group]) => isSectionStyle(group))
+  checkpoint: Checkpoint,
+): Promise<SectionAnchor[]> {
+  const prominences: number[] = [];
+  const pagesByProminence = new Map<number, number[]>();
+  for (const heading of headings) {
+    await checkpoint();
+    const prominence = getProminence(heading);
+    prominences.push(prominence);
+    addToGroup(pagesByProminence, prominence, getPage(heading));
+  }
+  const isSectionStyle = (pages: number[]): boolean =>
+    pages.length >= MIN_HEADING_COUNT &&
+    (pageCount <= TITLE_PAGE_COUNT || pages[pages.length - 1] > TITLE_PAGE_COUNT);
+  const levels = [...pagesByProminence]
+    .filter(([, pages]) => isSectionStyle(pages))
     .map(([prominence]) => prominence)
     .sort((a, b) => b - a)
     .slice(0, MAX_LEVEL_COUNT);
 
-  return headings.flatMap((heading) => {
-    const prominence = getProminence(heading);
+  return headings.flatMap((heading, index) => {
     // A heading in a style of its own, such as "References", joins the next level down.
-    const depth = levels.findIndex((level) => level <= prominence);
+    const depth = levels.findIndex((level) => level <= prominences[index]);
+    const page = getPage(heading);
     const isTitleMatter =
-      getPage(heading) <= TITLE_PAGE_COUNT && (levels[depth] !== prominence || /[,@]/.test(heading.text));
+      page <= TITLE_PAGE_COUNT && (levels[depth] !== prominences[index] || /[,@]/.test(heading.text));
     if (depth === -1 || isTitleMatter) return [];
     const [{ rows, rowIndex }] = heading.chain;
-    return [
-      {
-        heading: heading.text.replaceAll('\n', ' '),
-        depth,
-        page: getPage(heading),
-        rowIndex,
-        headingRows: rows,
-      },
-    ];
+    return [{ heading: heading.text.replaceAll('\n', ' '), depth, page, rowIndex, headingRows: rows }];
   });
 }
 

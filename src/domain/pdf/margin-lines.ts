@@ -1,7 +1,7 @@
 import type { Checkpoint } from '../checkpoint';
 import type { BodyFont } from './font-sizes';
 import type { PageLines, TextLine } from './layout';
-import { mapPages } from './map-pages';
+import { mapPages } from './checkpoints';
 import { parsePageNumber } from './page-numbers';
 import { findRepeatedLines } from './repeated-lines';
 import { findRunningLines } from './running-lines';
@@ -68,9 +68,13 @@ export function restoreMargins(separatedPage: SeparatedPage, options: MarginOpti
 }
 
 /** Lists the headers that differ by more than their digits, most frequent first. */
-export function summarizeHeaders(pages: readonly SeparatedPage[]): RecurringLine[] {
+export async function summarizeHeaders(
+  pages: readonly SeparatedPage[],
+  checkpoint: Checkpoint,
+): Promise<RecurringLine[]> {
   const summariesByKey = new Map<string, RecurringLine>();
   for (const { headerLines } of pages) {
+    await checkpoint();
     const textsByKey = new Map(headerLines.map(({ text }) => [text.replace(/\d+/g, ''), text]));
     textsByKey.forEach((text, key) => {
       const summary = summariesByKey.get(key) ?? { text, pageCount: 0 };

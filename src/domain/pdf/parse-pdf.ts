@@ -8,7 +8,7 @@ import { createDetectedAnchors, type HeadingParagraph } from './detected-anchors
 import { findBodyFont, normalizeFonts } from './font-sizes';
 import { isHeading } from './headings';
 import type { BlockChain } from './layout';
-import { mapPages } from './map-pages';
+import { CHECKPOINT_INTERVAL, mapPages } from './checkpoints';
 import {
   restoreMargins,
   separateMargins,
@@ -82,23 +82,21 @@ export async function parsePdf(
   const { paragraphs, headings } = await createParagraphs(chains, typography, vocabulary, checkpoint);
 
   const hasOutline = outlineAnchors.length > 0;
-  const detectedAnchors = hasOutline ? [] : createDetectedAnchors(headings, pages.length);
+  const detectedAnchors = hasOutline ? [] : await createDetectedAnchors(headings, pages.length, checkpoint);
   const usesHeadings = options.useDetectedHeadings && detectedAnchors.length > 0;
   const anchors = hasOutline
     ? outlineAnchors
     : usesHeadings
       ? detectedAnchors
       : createPageRangeAnchors(range);
-  const firstHeadingRows = new Set(anchors.map((anchor) => anchor.headingRows[0]));
-  const bodyParagraphs = paragraphs.filter(({ firstBlock }) => !firstHeadingRows.has(firstBlock.rows[0]));
 
   const pageLabels = content.pages.map(
     (_, index) => cleanLine(content.info.pageLabels[index] ?? '') || String(index + 1),
   );
   return {
-    sections: createSections(anchors, bodyParagraphs, range, pageLabels),
+    sections: await createSections(anchors, paragraphs, range, pageLabels, checkpoint),
     pageLabels,
-    recurringLines: summarizeHeaders(selectRange(separatedPages)),
+    recurringLines: await summarizeHeaders(selectRange(separatedPages), checkpoint),
     pageNumberCount: selectRange(separatedPages).reduce(
       (count, page) => count + page.pageNumberLines.length,
       0,
@@ -124,7 +122,7 @@ async function createParagraphs(
   const paragraphs: LocatedParagraph[] = [];
   const headings: HeadingParagraph[] = [];
   for (const [index, chain] of chains.entries()) {
-    if (chain[0].column !== chains[index - 1]?.[0].column) await checkpoint();
+    if (index % CHECKPOINT_INTERVAL === 0) await checkpoint();
     const paragraph = createParagraph(chain, isHeading(chain, typography), vocabulary);
     if (!paragraph) continue;
     paragraphs.push({ paragraph, firstBlock: chain[0] });

@@ -25,6 +25,17 @@ describe('createRows', () => {
     expect(rows.map((row) => row.text)).toEqual(['Once upon a time', 'there was a king']);
   });
 
+  it('reads a table row with wrapped cells cell by cell', () => {
+    const cells = [
+      { text: 'demand for', baseline: 100 },
+      'firewood',
+      { text: '               felling is', baseline: 100 },
+      '               forbidden',
+    ];
+
+    expect(getRows(cells).map((row) => row.text)).toEqual(['demand for firewood felling is forbidden']);
+  });
+
   it('drops a ruby reading', () => {
     const rows = getRows([
       { text: 'やまみち', fontSize: 5, baseline: 90 },

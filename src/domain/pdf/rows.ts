@@ -1,6 +1,7 @@
 import type { Row, TextLine } from './layout';
 import { LINE_STYLE } from './pdf-content';
 import { RIGHT_TO_LEFT_LETTER } from './scripts';
+import { mergeWrappedCells } from './table-rows';
 import { startsWithBullet, startsWithEnumerator } from './text-patterns';
 
 // Lengths are in ems.
@@ -43,7 +44,8 @@ export function groupByBaseline(lines: readonly TextLine[]): TextLine[][] {
 
 /** Joins the lines of one column, sorted from top to bottom, into rows, and drops ruby readings. */
 export function createRows(lines: readonly TextLine[]): Row[] {
-  const rows = groupByBaseline(attachDropCaps(lines)).map(createRow);
+  const lineGroups = groupByBaseline(attachDropCaps(lines));
+  const rows = mergeWrappedCells(lineGroups.map(createRow), lineGroups);
   return rows.filter((row, index) => !isRuby(row, rows[index + 1]));
 }
 

@@ -9,7 +9,7 @@ import {
 } from './edge-rows';
 import { isLargerSize, isSameSize, type BodyFont } from './font-sizes';
 import type { PageLines, TextLine } from './layout';
-import { mapPages } from './map-pages';
+import { mapPages } from './checkpoints';
 import { endsSentence } from './text-patterns';
 
 /** An edge row, compared with the rows at its height on nearby pages. */

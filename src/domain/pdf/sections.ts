@@ -1,5 +1,7 @@
+import type { Checkpoint } from '../checkpoint';
 import type { ParsedParagraph, ParsedSection } from '../parsed-document';
 import { formatPageLocator } from '../text/locator';
+import { CHECKPOINT_INTERVAL } from './checkpoints';
 import type { Block, SectionAnchor } from './layout';
 import { removeRunInHeading } from './run-in-headings';
 
@@ -34,7 +36,7 @@ export function createPageRangeAnchors({ firstPage, lastPage }: PageRange): Sect
   });
 }
 
-export function isAtOrAfter({ column, rowIndex }: Block, anchor: SectionAnchor): boolean {
+function isAtOrAfter({ column, rowIndex }: Block, anchor: SectionAnchor): boolean {
   return (
     column.page.number > anchor.page || (column.page.number === anchor.page && rowIndex >= anchor.rowIndex)
   );
@@ -55,18 +57,22 @@ export function findSectionStarts(blocks: readonly Block[], anchors: readonly Se
  * Gives each paragraph to the last section that starts before it, and returns the sections that have text in
  * `range` or start in it, with their ancestors. Anchors and paragraphs are in reading order.
  */
-export function createSections(
+export async function createSections(
   anchors: readonly SectionAnchor[],
   paragraphs: readonly LocatedParagraph[],
   range: PageRange,
   pageLabels: readonly string[],
-): ParsedSection[] {
+  checkpoint: Checkpoint,
+): Promise<ParsedSection[]> {
   const drafts = createDrafts(anchors, range);
   let draftIndex = 0;
-  for (const { paragraph, firstBlock } of paragraphs) {
+  for (const [index, { paragraph, firstBlock }] of paragraphs.entries()) {
+    if (index % CHECKPOINT_INTERVAL === 0) await checkpoint();
     while (draftIndex + 1 < drafts.length && isAtOrAfter(firstBlock, drafts[draftIndex + 1].anchor))
       draftIndex++;
     const draft = drafts[draftIndex];
+    // A detected heading was a paragraph until it became a section's heading.
+    if (firstBlock.rows[0] === draft.anchor.headingRows[0]) continue;
     draft.paragraphs.push(paragraph);
     draft.lastPage = Math.max(draft.lastPage, paragraph.positions[paragraph.positions.length - 1].page);
     draft.isInRange = true;

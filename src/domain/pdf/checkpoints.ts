@@ -1,5 +1,8 @@
 import type { Checkpoint } from '../checkpoint';
 
+/** How many blocks or paragraphs a stage handles between checkpoints: about a page of them. */
+export const CHECKPOINT_INTERVAL = 16;
+
 /** `Array.prototype.map` over the pages of a document, with a checkpoint before each. */
 export async function mapPages<Page, Result>(
   pages: readonly Page[],
