@@ -44,6 +44,12 @@ export interface DocumentMetadata {
   publisher: string | null;
 }
 
+export interface CoverImage {
+  bytes: Uint8Array;
+  /** Without a dot. */
+  extension: string;
+}
+
 /** The format-independent result of parsing a PDF or an EPUB. */
 export interface ParsedDocument {
   /** In document order. */

@@ -1,4 +1,4 @@
-import { decodeBase64, encodeBase64 } from '../domain/bundle/base64';
+import { decodeBase64, encodeBase64 } from '../domain/base64';
 import type { CryptoProvider } from './crypto-provider';
 
 interface Hash {

@@ -11,20 +11,20 @@ export function requireRow<Row>(row: Row | undefined, entityName: string, id: st
   return row;
 }
 
+export function findCorpus(database: Database, corpusId: string): Corpus | undefined {
+  return database.select().from(corpora).where(eq(corpora.id, corpusId)).get();
+}
+
 export function getCorpus(database: Database, corpusId: string): Corpus {
-  return requireRow(
-    database.select().from(corpora).where(eq(corpora.id, corpusId)).get(),
-    'corpus',
-    corpusId,
-  );
+  return requireRow(findCorpus(database, corpusId), 'corpus', corpusId);
+}
+
+export function findSource(database: Database, sourceId: string): Source | undefined {
+  return database.select().from(sources).where(eq(sources.id, sourceId)).get();
 }
 
 export function getSource(database: Database, sourceId: string): Source {
-  return requireRow(
-    database.select().from(sources).where(eq(sources.id, sourceId)).get(),
-    'source',
-    sourceId,
-  );
+  return requireRow(findSource(database, sourceId), 'source', sourceId);
 }
 
 export function getSection(database: Database, sectionId: string): Section {

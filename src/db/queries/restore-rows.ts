@@ -1,12 +1,7 @@
 import { eq, inArray } from 'drizzle-orm';
 import type { Database } from '../database';
 import { chunks } from '../schema/chunks';
-import { corpora, type Corpus } from '../schema/corpora';
 import { unfinishedRestores } from '../schema/restores';
-
-export function findCorpus(database: Database, corpusId: string): Corpus | undefined {
-  return database.select().from(corpora).where(eq(corpora.id, corpusId)).get();
-}
 
 export function listUnfinishedRestores(database: Database): string[] {
   return database

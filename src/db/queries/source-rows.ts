@@ -2,10 +2,6 @@ import { and, eq, max, ne } from 'drizzle-orm';
 import type { Database } from '../database';
 import { sources, type Source } from '../schema/sources';
 
-export function findSource(database: Database, sourceId: string): Source | undefined {
-  return database.select().from(sources).where(eq(sources.id, sourceId)).get();
-}
-
 export function findSourceByHash(database: Database, corpusId: string, sha256: string): Source | undefined {
   return database
     .select()

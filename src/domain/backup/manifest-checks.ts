@@ -1,5 +1,5 @@
 import { type } from 'arktype';
-import { decodeBase64 } from '../bundle/base64';
+import { decodeBase64 } from '../base64';
 import { chunkRangeSchema } from '../chunking/chunk-range';
 import { AppError } from '../errors/app-error';
 import {

@@ -1,7 +1,7 @@
+import { decodeBase64 } from '../base64';
 import type { ByteSource } from '../byte-source';
 import type { Checkpoint } from '../checkpoint';
 import { AppError } from '../errors/app-error';
-import { decodeBase64 } from './base64';
 import {
   BUNDLE_FORMAT,
   bundleChunkSchema,

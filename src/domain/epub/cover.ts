@@ -1,5 +1,6 @@
 import { hasErrorCode } from '../errors/app-error';
 import { BYTES_PER_MEGABYTE } from '../limits';
+import type { CoverImage } from '../parsed-document';
 import type { EpubArchive } from './epub-archive';
 import type { PackageDocument } from './package-document';
 import { findElements, hasToken } from './xml-tree';
@@ -12,12 +13,6 @@ const EXTENSIONS_BY_MEDIA_TYPE = new Map([
   ['image/gif', 'gif'],
   ['image/webp', 'webp'],
 ]);
-
-export interface CoverImage {
-  bytes: Uint8Array;
-  /** Without a dot. */
-  extension: string;
-}
 
 /** Returns null if the book has no displayable cover. A damaged cover does not fail the import. */
 export async function readCover(

@@ -1,9 +1,9 @@
 import type { ByteSource } from '../byte-source';
 import type { Checkpoint } from '../checkpoint';
 import { AppError } from '../errors/app-error';
-import type { DocumentMetadata, ParsedDocument } from '../parsed-document';
+import type { CoverImage, DocumentMetadata, ParsedDocument } from '../parsed-document';
 import { buildDocument } from './build-document';
-import { readCover, type CoverImage } from './cover';
+import { readCover } from './cover';
 import { checkNotEncrypted } from './encryption';
 import { openEpubArchive } from './epub-archive';
 import { getEpubMetadata } from './epub-metadata';

@@ -1,6 +1,5 @@
-import type { ByteSource } from '../byte-source';
+import { assertFileSize, type ByteSource } from '../byte-source';
 import { AppError } from '../errors/app-error';
-import { MAX_FILE_BYTE_COUNT } from '../limits';
 import type { SourceKind } from '../parsed-document';
 
 const ZIP_SIGNATURE = 'PK\x03\x04';
@@ -13,10 +12,7 @@ const HEADER_BYTE_COUNT = 1024 + PDF_SIGNATURE.length;
  * Every ZIP archive counts as an EPUB here; `parseEpub` rejects those that are not.
  */
 export async function detectSourceKind(file: ByteSource): Promise<SourceKind> {
-  if (file.byteCount === 0) throw new AppError('file-empty', 'byteCount is 0');
-  if (file.byteCount > MAX_FILE_BYTE_COUNT) {
-    throw new AppError('file-too-large', `byteCount (${file.byteCount}) exceeds ${MAX_FILE_BYTE_COUNT}`);
-  }
+  assertFileSize(file);
   const header = String.fromCharCode(...(await file.readRange(0, HEADER_BYTE_COUNT)));
   // ZIP comes first, because an archive can begin with an uncompressed PDF entry.
   if (header.startsWith(ZIP_SIGNATURE)) return 'epub';

@@ -3,9 +3,9 @@ import { router } from 'expo-router';
 import { createNestedEpub, createSingleChapterEpub } from '../../../test/fixtures/paragraph-fixture';
 import { createTestContext, seedCorpus, type TestContext } from '../../../test/fixtures/seed-corpus';
 import { enterText, press, renderApp } from '../../../test/support/render-app';
-import { getCorpus, getSource } from '../../db/queries/records';
+import { findSource, getCorpus, getSource } from '../../db/queries/records';
 import { listSourceChunks } from '../../db/queries/section-chunks';
-import { findSource, updateSourceRow } from '../../db/queries/source-rows';
+import { updateSourceRow } from '../../db/queries/source-rows';
 import { setChunkExcluded } from '../../use-cases/chunk-edits/set-chunk-excluded';
 import { getSourceOverview } from '../../use-cases/weights/get-source-overview';
 

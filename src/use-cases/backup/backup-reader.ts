@@ -3,6 +3,7 @@ import { isUnsafeEntryName, MANIFEST_NAME } from '../../domain/backup/entry-name
 import { assertBackupRule, validateManifest } from '../../domain/backup/manifest-checks';
 import type { ByteSource } from '../../domain/byte-source';
 import { AppError } from '../../domain/errors/app-error';
+import { LineDecoder } from '../../domain/json-lines';
 import { BYTES_PER_MEGABYTE, MAX_MARKUP_BYTE_COUNT } from '../../domain/limits';
 import { LOCAL_HEADER } from '../../domain/zip/zip-format';
 import { openZipArchive, type ByteConsumer } from '../../domain/zip/zip-reader';
@@ -86,19 +87,16 @@ export async function openBackup(
     name: string,
     consumeValue: (value: unknown, lineLength: number) => void,
   ): Promise<void> {
-    const decoder = new TextDecoder();
-    let partialLine = '';
+    const decoder = new LineDecoder();
     await streamFile(name, async (bytes) => {
-      const lines = decoder.decode(bytes, { stream: true }).split('\n');
-      lines[0] = partialLine + lines[0];
-      partialLine = lines.pop() ?? '';
+      const lines = decoder.decodeLines(bytes);
       assertBackupRule(
-        partialLine.length <= MAX_MARKUP_BYTE_COUNT,
+        decoder.incompleteLine.length <= MAX_MARKUP_BYTE_COUNT,
         'no line is longer than a whole document',
       );
       for (const line of lines) consumeValue(parseBackupJson(line, name), line.length);
     });
-    assertBackupRule(partialLine === '', `"${name}" ends with a line break`);
+    assertBackupRule(decoder.incompleteLine === '', `"${name}" ends with a line break`);
   }
 
   return { manifest, byteCount, hasFile: (name) => filesByName.has(name), streamFile, streamJsonLines };

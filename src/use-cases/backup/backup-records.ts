@@ -12,7 +12,7 @@ import type {
   BackupSource,
   ContentRecord,
 } from '../../domain/backup/backup-schema';
-import { encodeBase64 } from '../../domain/bundle/base64';
+import { encodeBase64 } from '../../domain/base64';
 
 // Rows become records here. A record omits the columns that its position implies or that a restore derives.
 
@@ -21,18 +21,18 @@ const PAGE_ROW_COUNT = 64;
 export type ReadSource = Source & { status: BackupSource['status'] };
 
 export function omitFields<Row extends object, Key extends string>(row: Row, ...keys: Key[]): Omit<Row, Key> {
+  // TypeScript cannot follow the removal of keys, hence both casts.
   const record = { ...row } as Record<string, unknown>;
   for (const key of keys) delete record[key];
   return record as Omit<Row, Key>;
 }
 
 export function createSourceRecord(database: Database, source: ReadSource): BackupSource {
-  const settings = findExtractionSettings(database, source.id);
   return {
     ...omitFields(source, 'corpusId', 'filePath', 'coverPath'),
     coverExtension: source.coverPath?.split('.').pop() ?? null,
     importedAt: source.importedAt.toISOString(),
-    extractionSettings: settings ? omitFields(settings, 'sourceId') : null,
+    extractionSettings: findExtractionSettings(database, source.id) ?? null,
   };
 }
 

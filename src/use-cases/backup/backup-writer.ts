@@ -1,13 +1,12 @@
 import type { BackupManifest } from '../../domain/backup/backup-schema';
 import { MANIFEST_NAME } from '../../domain/backup/entry-names';
+import { encodeJsonLines } from '../../domain/json-lines';
 import type { ByteConsumer } from '../../domain/zip/zip-reader';
 import { ZipWriter } from '../../domain/zip/zip-writer';
 import type { AppContext } from '../app-context';
 
 // Small enough that a phone computes its CRC-32 within one time slice.
 const PART_BYTE_COUNT = 256 * 1024;
-// Lines cost more, since each is also read from the database and serialized.
-const LINE_BATCH_LENGTH = 64 * 1024;
 
 /** Streams the entries of a backup, and lists each one's SHA-256 in the manifest that ends it. */
 export class BackupWriter {
@@ -35,16 +34,8 @@ export class BackupWriter {
   }
 
   async addJsonLines(name: string, values: Iterable<unknown>): Promise<void> {
-    const encoder = new TextEncoder();
     await this.addFile(name, async (write) => {
-      let lines = '';
-      for (const value of values) {
-        lines += `${JSON.stringify(value)}\n`;
-        if (lines.length < LINE_BATCH_LENGTH) continue;
-        await write(encoder.encode(lines));
-        lines = '';
-      }
-      if (lines !== '') await write(encoder.encode(lines));
+      for (const bytes of encodeJsonLines(values)) await write(bytes);
     });
   }
 

@@ -1,16 +1,15 @@
 import dayjs from 'dayjs';
+import { assertCorpusUnchanged } from '../../db/queries/change-tracking';
 import { listExports, listSourceManifests } from '../../db/queries/export-rows';
-import { getCorpus } from '../../db/queries/records';
 import { listSources } from '../../db/queries/source-rows';
 import type { Corpus } from '../../db/schema/corpora';
 import { BACKUP_FORMAT } from '../../domain/backup/backup-schema';
 import { getExportEntryNames, getSourceEntryNames } from '../../domain/backup/entry-names';
 import { sanitizeFileName } from '../../domain/bundle/sanitize-file-name';
-import { AppError } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
 import { assertFreeSpace } from '../files/free-space';
+import { writeFile } from '../files/write-file';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
-import { writeFile } from '../sources/write-file';
 import { BACKUP_DIRECTORY, deleteBackupFile, type BackupFile } from './backup-file';
 import {
   createCorpusRecords,
@@ -22,13 +21,6 @@ import {
 } from './backup-records';
 import { BackupWriter } from './backup-writer';
 import { getBackupSummary } from './get-backup-summary';
-
-function assertUnchanged({ database }: AppContext, corpus: Corpus): void {
-  const { revision } = getCorpus(database, corpus.id);
-  if (revision !== corpus.revision) {
-    throw new AppError('corpus-changed', `revision changed from ${corpus.revision} to ${revision}`);
-  }
-}
 
 /** Returns the number of originals and exports whose stored file was missing. */
 async function writeEntries(
@@ -105,7 +97,7 @@ export function createBackup(
           totalCount: estimatedByteCount,
         });
         await checkpoint();
-        assertUnchanged(context, corpus);
+        assertCorpusUnchanged(context.database, corpus);
       };
       backup.missingFileCount = await writeEntries(
         context,

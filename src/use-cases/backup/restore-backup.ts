@@ -2,8 +2,8 @@ import { runTransaction, type Database } from '../../db/database';
 import { refreshSourceStatuses } from '../../db/queries/change-tracking';
 import { countCorpusChunks } from '../../db/queries/chunk-counts';
 import { insertCorpusRow } from '../../db/queries/corpus-rows';
+import { findCorpus } from '../../db/queries/records';
 import {
-  findCorpus,
   listUnfinishedRestores,
   markRestoreFinished,
   markRestoreStarted,

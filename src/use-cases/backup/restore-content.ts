@@ -6,7 +6,7 @@ import { chunks, type Chunk } from '../../db/schema/chunks';
 import { paragraphs, sections, type Paragraph, type Section } from '../../db/schema/sections';
 import { contentRecordSchema, validateRecord, type ChunkRecord } from '../../domain/backup/backup-schema';
 import type { ContentChecker } from '../../domain/backup/content-checker';
-import { decodeBase64 } from '../../domain/bundle/base64';
+import { decodeBase64 } from '../../domain/base64';
 import { tokenizeText } from '../../domain/embedding/tokenizer';
 import { selectKeywords } from '../../domain/search/keywords';
 import type { AppContext } from '../app-context';

@@ -10,11 +10,10 @@ import {
 } from '../../domain/backup/backup-schema';
 import type { ContentChecker } from '../../domain/backup/content-checker';
 import { getExportEntryNames, getSourceEntryNames } from '../../domain/backup/entry-names';
-import { sanitizeFileName } from '../../domain/bundle/sanitize-file-name';
 import type { SourceManifest } from '../../domain/bundle/source-manifest';
 import type { AppContext } from '../app-context';
-import { getExportDirectory, getSourceDirectory } from '../files/storage-paths';
-import { writeFile } from '../sources/write-file';
+import { getBundlePath, getCoverPath, getOriginalPath } from '../files/storage-paths';
+import { writeFile } from '../files/write-file';
 import type { BackupReader } from './backup-reader';
 import { restoreContent } from './restore-content';
 
@@ -39,11 +38,10 @@ export async function restoreSource(
   const { database } = context;
   const corpusId = reader.manifest.corpus.id;
   const names = getSourceEntryNames(source);
-  const directory = getSourceDirectory(corpusId, source.id);
-  const filePath = `${directory}/original.${source.kind}`;
-  const coverPath = `${directory}/cover.${source.coverExtension}`;
+  const filePath = getOriginalPath(corpusId, source.id, source.kind);
+  const coverPath = source.coverExtension && getCoverPath(corpusId, source.id, source.coverExtension);
   await restoreFile(context, reader, names.original, filePath);
-  const hasCover = await restoreFile(context, reader, names.cover, coverPath);
+  const hasCover = coverPath !== null && (await restoreFile(context, reader, names.cover, coverPath));
 
   const importedAt = new Date(source.importedAt);
   runTransaction(database, () => {
@@ -65,7 +63,7 @@ export async function restoreExport(
   const { fileTitle, createdAt, ...fields } = record;
   const corpusId = reader.manifest.corpus.id;
   const names = getExportEntryNames(record);
-  const filePath = `${getExportDirectory(corpusId)}/${sanitizeFileName(fileTitle)}-v${record.version}.corpus`;
+  const filePath = getBundlePath(corpusId, fileTitle, record.version);
   await restoreFile(context, reader, names.bundle, filePath);
 
   const exportedSources: SourceManifest[] = [];

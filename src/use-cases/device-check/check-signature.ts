@@ -1,4 +1,4 @@
-import { decodeBase64 } from '../../domain/bundle/base64';
+import { decodeBase64 } from '../../domain/base64';
 import type { AppContext } from '../app-context';
 import { assertEqual } from './assert-check';
 

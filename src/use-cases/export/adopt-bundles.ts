@@ -6,12 +6,11 @@ import type { CorpusExport } from '../../db/schema/exports';
 import { ManifestBuilder, type SourceManifest } from '../../domain/bundle/source-manifest';
 import { verifyBundle } from '../../domain/bundle/verify-bundle';
 import { selectNewVersions } from '../../domain/bundle/version-chain';
-import type { ByteSource } from '../../domain/byte-source';
+import { assertFileSize, type ByteSource } from '../../domain/byte-source';
 import type { Checkpoint } from '../../domain/checkpoint';
 import type { AppContext } from '../app-context';
 import { assertFreeSpace } from '../files/free-space';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
-import { assertBundleSize } from '../verify/open-bundle';
 import { commitBundle, stageBundle, type StagedBundle } from './bundle-file';
 
 interface Candidate extends StagedBundle {
@@ -54,7 +53,7 @@ async function stageCandidate(
   checkpoint: Checkpoint,
 ): Promise<Candidate> {
   const { crypto } = context;
-  assertBundleSize(file);
+  assertFileSize(file);
   await assertFreeSpace(context, file.byteCount);
   const manifestBuilder = new ManifestBuilder();
   const bundle = await verifyBundle(file, crypto, {

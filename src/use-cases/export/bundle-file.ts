@@ -1,12 +1,11 @@
 import type { CorpusExport } from '../../db/schema/exports';
 import type { BundleHeader, BundleSignature } from '../../domain/bundle/bundle-schema';
 import { getBundleFileParts, type UnsignedBundle } from '../../domain/bundle/canonical-bundle';
-import { sanitizeFileName } from '../../domain/bundle/sanitize-file-name';
 import type { Checkpoint } from '../../domain/checkpoint';
 import { AppError } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
 import { createPathWithRows } from '../files/file-transactions';
-import { getExportDirectory } from '../files/storage-paths';
+import { getBundlePath } from '../files/storage-paths';
 import { writeTemporaryFile } from '../files/temporary-file';
 
 const RANGE_BYTE_COUNT = 1024 * 1024;
@@ -78,7 +77,7 @@ function describeBundle(
     version,
     createdAt: new Date(createdAt),
     changelog,
-    filePath: `${getExportDirectory(corpusId)}/${sanitizeFileName(title)}-v${version}.corpus`,
+    filePath: getBundlePath(corpusId, title, version),
     previousSha256,
     keyFingerprint: signature.fingerprint,
     chunkCount,

@@ -1,6 +1,7 @@
+import { assertCorpusUnchanged } from '../../db/queries/change-tracking';
 import { findPreviousExport, insertExport } from '../../db/queries/export-rows';
 import type { CorpusExport } from '../../db/schema/exports';
-import { encodeBase64 } from '../../domain/bundle/base64';
+import { encodeBase64 } from '../../domain/base64';
 import {
   BUNDLE_FORMAT,
   bundleHeaderSchema,
@@ -20,7 +21,7 @@ import { createCheckpoint, type JobOptions } from '../jobs/job';
 import type { KeyPair } from '../keys/signing-key-secret';
 import { readOrCreateFirstKeyPair } from '../keys/signing-keys';
 import { commitBundle, stageBundle } from './bundle-file';
-import { assertCorpusUnchanged, createExportPlan, findExportBlocker, type ExportPlan } from './export-plan';
+import { createExportPlan, findExportBlocker, type ExportPlan } from './export-plan';
 import { measureCorpus, serializeCorpus, type SerializationJob } from './serialize-corpus';
 
 export interface ExportProgress {

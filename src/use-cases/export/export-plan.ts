@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database';
+import { assertCorpusUnchanged } from '../../db/queries/change-tracking';
 import { countCorpusChunks, type ChunkCounts } from '../../db/queries/chunk-counts';
 import {
   CHUNK_PAGE_SIZE,
@@ -12,7 +13,6 @@ import type { Corpus } from '../../db/schema/corpora';
 import type { Source } from '../../db/schema/sources';
 import type { BundleSource } from '../../domain/bundle/bundle-schema';
 import type { Checkpoint } from '../../domain/checkpoint';
-import { AppError } from '../../domain/errors/app-error';
 import { getEffectiveWeights } from '../../domain/weights/weights';
 
 export interface ExportedSection extends SectionWithTotals {
@@ -63,14 +63,6 @@ export function findExportBlocker(plan: ExportPlan): ExportBlocker | null {
   if (total === 0) return { reason: 'no-chunks' };
   if (pending + stale > 0) return { reason: 'unembedded-chunks', pendingCount: pending, staleCount: stale };
   return plan.chunkCount === 0 ? { reason: 'all-left-out' } : null;
-}
-
-/** Throws `corpus-changed` if the corpus was edited, or `not-found` if it was deleted, since `corpus` was read. */
-export function assertCorpusUnchanged(database: Database, corpus: Corpus): void {
-  const { revision } = getCorpus(database, corpus.id);
-  if (revision !== corpus.revision) {
-    throw new AppError('corpus-changed', `revision is ${revision}, expected ${corpus.revision}`);
-  }
 }
 
 /**

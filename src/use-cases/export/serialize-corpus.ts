@@ -1,5 +1,5 @@
 import { prepareChunkContentQuery, type ChunkContent } from '../../db/queries/export-content';
-import { encodeBase64 } from '../../domain/bundle/base64';
+import { encodeBase64 } from '../../domain/base64';
 import {
   bundleChunkSchema,
   EMBEDDING_BASE64_LENGTH,

@@ -1,3 +1,6 @@
+import { sanitizeFileName } from '../../domain/bundle/sanitize-file-name';
+import type { SourceKind } from '../../domain/parsed-document';
+
 /** Emptied at every startup. */
 export const TEMPORARY_DIRECTORY = 'temporary';
 
@@ -11,6 +14,14 @@ export function getSourceDirectory(corpusId: string, sourceId: string): string {
   return `${getCorpusDirectory(corpusId)}/sources/${sourceId}`;
 }
 
-export function getExportDirectory(corpusId: string): string {
-  return `${getCorpusDirectory(corpusId)}/exports`;
+export function getOriginalPath(corpusId: string, sourceId: string, kind: SourceKind): string {
+  return `${getSourceDirectory(corpusId, sourceId)}/original.${kind}`;
+}
+
+export function getCoverPath(corpusId: string, sourceId: string, extension: string): string {
+  return `${getSourceDirectory(corpusId, sourceId)}/cover.${extension}`;
+}
+
+export function getBundlePath(corpusId: string, title: string, version: number): string {
+  return `${getCorpusDirectory(corpusId)}/exports/${sanitizeFileName(title)}-v${version}.corpus`;
 }

@@ -10,9 +10,9 @@ import type { ExternalFile } from '../../platform/external-files';
 import type { AppContext } from '../app-context';
 import { createPathWithRows } from '../files/file-transactions';
 import { assertFreeSpace } from '../files/free-space';
-import { getSourceDirectory } from '../files/storage-paths';
+import { getOriginalPath, getSourceDirectory } from '../files/storage-paths';
+import { writeFile } from '../files/write-file';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
-import { writeFile } from '../sources/write-file';
 import type { ImportProgress } from './import-progress';
 
 const COPY_RANGE_BYTE_COUNT = 1024 * 1024;
@@ -43,7 +43,7 @@ export async function copySourceFile(
 
   const id = crypto.createUuid();
   const directory = getSourceDirectory(corpusId, id);
-  const filePath = `${directory}/original.${kind}`;
+  const filePath = getOriginalPath(corpusId, id, kind);
   const fileName = cleanLine(file.name);
 
   function insertSource(sha256: string): Source {

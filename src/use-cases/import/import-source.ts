@@ -1,4 +1,5 @@
-import { findSource, updateSourceRow } from '../../db/queries/source-rows';
+import { findSource } from '../../db/queries/records';
+import { updateSourceRow } from '../../db/queries/source-rows';
 import type { Source } from '../../db/schema/sources';
 import { AppError } from '../../domain/errors/app-error';
 import { getErrorMessage, type ErrorCode } from '../../domain/errors/error-messages';

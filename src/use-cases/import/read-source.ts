@@ -4,13 +4,14 @@ import { getSource } from '../../db/queries/records';
 import { listOtherLabels, updateSourceRow } from '../../db/queries/source-rows';
 import type { Source } from '../../db/schema/sources';
 import { createInitialCitation } from '../../domain/import/initial-citation';
+import type { CoverImage } from '../../domain/parsed-document';
 import type { AppContext } from '../app-context';
 import { createPathWithRows } from '../files/file-transactions';
-import { getSourceDirectory } from '../files/storage-paths';
+import { getCoverPath } from '../files/storage-paths';
+import { writeFile } from '../files/write-file';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 import { writeContentFile } from '../sources/content-file';
-import { readOriginalFile, type CoverImage } from '../sources/read-original-file';
-import { writeFile } from '../sources/write-file';
+import { readOriginalFile } from '../sources/read-original-file';
 import type { ImportProgress } from './import-progress';
 import { rejectOnAbort } from './reject-on-abort';
 
@@ -54,7 +55,7 @@ export async function readSource(
 }
 
 async function saveCover(context: AppContext, source: Source, cover: CoverImage): Promise<void> {
-  const coverPath = `${getSourceDirectory(source.corpusId, source.id)}/cover.${cover.extension}`;
+  const coverPath = getCoverPath(source.corpusId, source.id, cover.extension);
   try {
     await createPathWithRows(
       context,

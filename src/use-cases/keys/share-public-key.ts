@@ -1,7 +1,7 @@
 import type { SigningKey } from '../../db/schema/exports';
 import type { AppContext } from '../app-context';
 import { TEMPORARY_DIRECTORY } from '../files/storage-paths';
-import { writeFile } from '../sources/write-file';
+import { writeFile } from '../files/write-file';
 
 /** Shares a JSON file with the members that identify the signer in a bundle's `signature`. */
 export async function sharePublicKey(context: AppContext, key: SigningKey): Promise<void> {

@@ -1,7 +1,7 @@
 import { type } from 'arktype';
 import { findSigningKey, saveDeviceKey } from '../../db/queries/signing-keys';
 import type { SigningKey } from '../../db/schema/exports';
-import { decodeBase64, encodeBase64 } from '../../domain/bundle/base64';
+import { decodeBase64, encodeBase64 } from '../../domain/base64';
 import { AppError } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
 

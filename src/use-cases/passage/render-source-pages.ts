@@ -1,7 +1,7 @@
 import { getSource } from '../../db/queries/records';
-import { AppError } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
+import { openOriginalFile } from '../sources/read-original-file';
 
 // Sharp at twice the width of a phone screen, in about 11 MB of decoded pixels.
 const PAGE_PIXEL_WIDTH = 1400;
@@ -23,9 +23,7 @@ export async function renderSourcePages(
   { sourceId, pages }: { sourceId: string; pages: readonly number[] },
   { signal }: JobOptions = {},
 ): Promise<RenderedPage[]> {
-  const { filePath } = getSource(database, sourceId);
-  const file = await fileStore.openFile(filePath);
-  if (file === null) throw new AppError('file-missing', `No file exists at "${filePath}"`);
+  const file = await openOriginalFile(fileStore, getSource(database, sourceId));
   return pdfEngine.withDocument(file, createCheckpoint(signal), async (document) => {
     const renderedPages: RenderedPage[] = [];
     for (const page of pages) {

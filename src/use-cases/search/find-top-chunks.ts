@@ -1,4 +1,5 @@
 import type { Database } from '../../db/database';
+import { assertCorpusUnchanged } from '../../db/queries/change-tracking';
 import { listKeywordOccurrences } from '../../db/queries/keyword-index';
 import { listCitedChunks, type CitedChunk } from '../../db/queries/passages';
 import { getCorpus } from '../../db/queries/records';
@@ -6,7 +7,7 @@ import type { Corpus } from '../../db/schema/corpora';
 import type { Checkpoint } from '../../domain/checkpoint';
 import type { TokenizedText } from '../../domain/embedding/embedder';
 import { countTerms } from '../../domain/embedding/term-encoder';
-import { AppError, hasErrorCode } from '../../domain/errors/app-error';
+import { hasErrorCode } from '../../domain/errors/app-error';
 import { KeywordBlender } from '../../domain/search/blend';
 import type { ChunkMatrix } from '../../domain/search/chunk-matrix';
 import { selectKeywords } from '../../domain/search/keywords';
@@ -37,12 +38,7 @@ export interface Ranking {
 function createRevisionCheckpoint(database: Database, corpus: Corpus, checkpoint: Checkpoint): Checkpoint {
   return async () => {
     await checkpoint();
-    if (getCorpus(database, corpus.id).revision !== corpus.revision) {
-      throw new AppError(
-        'corpus-changed',
-        `Corpus "${corpus.id}" is no longer at revision ${corpus.revision}`,
-      );
-    }
+    assertCorpusUnchanged(database, corpus);
   };
 }
 

@@ -1,13 +1,17 @@
 import { getSource } from '../../db/queries/records';
 import type { Source } from '../../db/schema/sources';
+import type { ByteSource } from '../../domain/byte-source';
 import type { Checkpoint } from '../../domain/checkpoint';
 import { fromContentRecords, toContentRecords } from '../../domain/import/content-records';
 import type { SourceContent } from '../../domain/import/source-content';
+import { encodeJsonLines, LineDecoder } from '../../domain/json-lines';
 import type { AppContext } from '../app-context';
 import { createPathWithRows } from '../files/file-transactions';
 import { getSourceDirectory } from '../files/storage-paths';
-import { writeFile } from './write-file';
-import { readJsonLines, writeJsonLines } from './json-lines-file';
+import { writeFile } from '../files/write-file';
+
+// Hermes decodes and parses a range of this size within one time slice.
+const READ_BYTE_COUNT = 128 * 1024;
 
 function getContentPath(source: Source): string {
   return `${getSourceDirectory(source.corpusId, source.id)}/content.jsonl`;
@@ -24,9 +28,27 @@ export async function writeContentFile(
   await createPathWithRows(
     context,
     path,
-    () => writeFile(context, path, (write) => writeJsonLines(toContentRecords(content), write, checkpoint)),
+    () =>
+      writeFile(context, path, async (write) => {
+        for (const bytes of encodeJsonLines(toContentRecords(content))) {
+          await write(bytes);
+          await checkpoint();
+        }
+      }),
     () => getSource(context.database, source.id),
   );
+}
+
+/** Parses every complete line of `file`. Throws a SyntaxError for a line that is not JSON. */
+async function readJsonLines(file: ByteSource, checkpoint: Checkpoint): Promise<unknown[]> {
+  const decoder = new LineDecoder();
+  const records: unknown[] = [];
+  for (let offset = 0; offset < file.byteCount; offset += READ_BYTE_COUNT) {
+    const bytes = await file.readRange(offset, READ_BYTE_COUNT);
+    for (const line of decoder.decodeLines(bytes)) records.push(JSON.parse(line));
+    await checkpoint();
+  }
+  return records;
 }
 
 /** Resolves to null if the file is missing, damaged or of another format version. */

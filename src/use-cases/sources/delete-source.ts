@@ -1,6 +1,7 @@
 import { markCorpusEdited } from '../../db/queries/change-tracking';
 import { purgeDeletedKeywords } from '../../db/queries/keyword-index';
-import { deleteSourceRow, findSource } from '../../db/queries/source-rows';
+import { findSource } from '../../db/queries/records';
+import { deleteSourceRow } from '../../db/queries/source-rows';
 import type { AppContext } from '../app-context';
 import { deleteBackupFile } from '../backup/backup-file';
 import { deletePathWithRows } from '../files/file-transactions';

@@ -1,13 +1,13 @@
 import type { Source } from '../../db/schema/sources';
-import { decodeBase64 } from '../../domain/bundle/base64';
+import { decodeBase64 } from '../../domain/base64';
 import type { Checkpoint } from '../../domain/checkpoint';
 import { parseEpub } from '../../domain/epub/parse-epub';
 import { AppError } from '../../domain/errors/app-error';
 import type { SourceContent } from '../../domain/import/source-content';
-import type { DocumentMetadata } from '../../domain/parsed-document';
+import type { CoverImage, DocumentMetadata } from '../../domain/parsed-document';
 import type { PdfPage } from '../../domain/pdf/pdf-content';
 import { getPdfMetadata, hasSelectableText } from '../../domain/pdf/pdf-metadata';
-import type { StoredFile } from '../../platform/file-store';
+import type { FileStore, StoredFile } from '../../platform/file-store';
 import type { PdfDocument } from '../../platform/pdf-engine';
 import type { AppContext } from '../app-context';
 import type { Progress } from '../jobs/job';
@@ -17,26 +17,26 @@ const PAGES_PER_REQUEST = 8;
 // The largest cover on screen is 72 points wide, at three pixels a point.
 const COVER_PIXEL_WIDTH = 216;
 
-export interface CoverImage {
-  bytes: Uint8Array;
-  extension: string;
-}
-
 export interface DocumentReading {
   content: SourceContent;
   metadata: DocumentMetadata;
   cover: CoverImage | null;
 }
 
-/** Parses the stored copy of the source's file. Progress counts a PDF's pages or an EPUB's spine files. */
+export async function openOriginalFile(fileStore: FileStore, { filePath }: Source): Promise<StoredFile> {
+  const file = await fileStore.openFile(filePath);
+  if (file === null) throw new AppError('file-missing', `No file exists at "${filePath}"`);
+  return file;
+}
+
+/** Parses the stored copy of the source's file. Progress counts a PDF's pages or an EPUB's bytes of markup. */
 export async function readOriginalFile(
   { fileStore, pdfEngine }: AppContext,
   source: Source,
   checkpoint: Checkpoint,
   onProgress?: (progress: Progress) => void,
 ): Promise<DocumentReading> {
-  const file = await fileStore.openFile(source.filePath);
-  if (file === null) throw new AppError('file-missing', `No file exists at "${source.filePath}"`);
+  const file = await openOriginalFile(fileStore, source);
   if (source.kind === 'epub') return readEpub(file, checkpoint, onProgress);
   return pdfEngine.withDocument(file, checkpoint, (document) => readPdf(document, onProgress));
 }

@@ -1,9 +1,8 @@
 import { findSigningKey } from '../../db/queries/signing-keys';
 import type { BundleHeader, BundleSource } from '../../domain/bundle/bundle-schema';
 import { verifyBundle } from '../../domain/bundle/verify-bundle';
-import type { ByteSource } from '../../domain/byte-source';
-import { AppError, hasErrorCode } from '../../domain/errors/app-error';
-import { MAX_FILE_BYTE_COUNT } from '../../domain/limits';
+import { assertFileSize, type ByteSource } from '../../domain/byte-source';
+import { hasErrorCode } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 import { readKeyPair } from '../keys/signing-key-secret';
@@ -20,20 +19,13 @@ export interface OpenedBundle extends Pick<BundleHeader, 'corpus' | 'embeddingMo
   signer: Signer;
 }
 
-export function assertBundleSize({ byteCount }: ByteSource): void {
-  if (byteCount === 0) throw new AppError('file-empty', 'byteCount is 0');
-  if (byteCount > MAX_FILE_BYTE_COUNT) {
-    throw new AppError('file-too-large', `byteCount (${byteCount}) exceeds ${MAX_FILE_BYTE_COUNT}`);
-  }
-}
-
 /** Verifies any bundle file and identifies its signer. Progress is in bytes. It stores nothing of the file. */
 export async function openBundle(
   context: AppContext,
   file: ByteSource,
   { signal, onProgress }: JobOptions = {},
 ): Promise<OpenedBundle> {
-  assertBundleSize(file);
+  assertFileSize(file);
   const { header, signature, sha256, chunkCount, chunkCountsBySourceId } = await verifyBundle(
     file,
     context.crypto,

@@ -1,6 +1,6 @@
 import type { FileWriter } from '../../platform/file-store';
 import type { AppContext } from '../app-context';
-import { writeTemporaryFile } from '../files/temporary-file';
+import { writeTemporaryFile } from './temporary-file';
 
 /** Streams a file into the temporary directory, then moves it to `path`, which is thus never incomplete. */
 export async function writeFile(
