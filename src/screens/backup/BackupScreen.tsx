@@ -19,6 +19,7 @@ import { SPACING } from '../../ui/theme/metrics';
 import type { BackupFile } from '../../use-cases/backup/backup-file';
 import { createBackup } from '../../use-cases/backup/create-backup';
 import { getBackupSummary, type BackupSummary } from '../../use-cases/backup/get-backup-summary';
+import { getProgressFraction } from '../../use-cases/jobs/job';
 import { Hero } from '../export/Hero';
 import { JobFooter } from '../export/JobFooter';
 import { QueryFallback } from '../shared/QueryFallback';
@@ -26,7 +27,6 @@ import { useAppQuery } from '../shared/use-app-query';
 import { useJob } from '../shared/use-job';
 import { BackupReady } from './BackupReady';
 import { ContentsCard } from './ContentsCard';
-import { getProgressFraction } from './progress-fraction';
 
 export function BackupScreen({ corpusId }: { corpusId: string }): ReactElement {
   const query = useAppQuery(['backup-summary', corpusId], (context) => getBackupSummary(context, corpusId));

@@ -12,13 +12,13 @@ import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { SPACING } from '../../ui/theme/metrics';
 import { getBackupSummary } from '../../use-cases/backup/get-backup-summary';
 import type { RestoredCorpus } from '../../use-cases/backup/restore-backup';
+import { getProgressFraction } from '../../use-cases/jobs/job';
 import { Hero } from '../export/Hero';
 import { JobFooter } from '../export/JobFooter';
 import { useBundleAdoption } from '../history/use-bundle-adoption';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useAppQuery } from '../shared/use-app-query';
 import { ContentsCard } from './ContentsCard';
-import { getProgressFraction } from './progress-fraction';
 
 export function RestoreFinished({ restored }: { restored: RestoredCorpus }): ReactElement {
   const { corpusId, backupTime, staleChunkCount } = restored;

@@ -13,10 +13,10 @@ import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { CorpusExistsError, restoreBackup } from '../../use-cases/backup/restore-backup';
+import { getProgressFraction } from '../../use-cases/jobs/job';
 import { JobFooter } from '../export/JobFooter';
 import { useAppContext } from '../shared/AppContextProvider';
 import { usePickedFileJob } from '../shared/use-picked-file-job';
-import { getProgressFraction } from './progress-fraction';
 import { RestoreFinished } from './RestoreFinished';
 
 export function RestoreScreen(): ReactElement {

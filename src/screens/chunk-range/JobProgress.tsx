@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import type { Progress } from '../../use-cases/jobs/job';
+import { getProgressFraction, type Progress } from '../../use-cases/jobs/job';
 
 export function JobProgress({
   label,
@@ -12,7 +12,7 @@ export function JobProgress({
   label: string;
   progress: Progress | undefined;
 }): ReactElement {
-  const fraction = progress?.totalCount ? progress.completedCount / progress.totalCount : 0;
+  const fraction = getProgressFraction(progress);
   return (
     <View style={styles.container}>
       <View style={styles.labels}>

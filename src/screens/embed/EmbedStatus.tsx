@@ -8,7 +8,7 @@ import { Icon, type IconComponent } from '../../ui/Icon';
 import { Text } from '../../ui/Text';
 import type { ColorName } from '../../ui/theme/colors';
 import { SPACING } from '../../ui/theme/metrics';
-import type { Progress } from '../../use-cases/jobs/job';
+import { getProgressFraction, type Progress } from '../../use-cases/jobs/job';
 import type { EmbeddingDescription } from './describe-embedding';
 import { ProgressRing } from './ProgressRing';
 
@@ -33,7 +33,7 @@ interface EmbedStatusProps {
 export function EmbedStatus({ description, progress }: EmbedStatusProps): ReactElement {
   const { phase, title, message } = description;
   const { color, icon } = PHASE_APPEARANCES[phase];
-  const fraction = progress.completedCount / Math.max(1, progress.totalCount);
+  const fraction = getProgressFraction(progress);
   const valueText = `${formatNumber(progress.completedCount)} of ${formatCount(progress.totalCount, 'chunk')}`;
   return (
     <View style={styles.container}>

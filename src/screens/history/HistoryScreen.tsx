@@ -16,6 +16,7 @@ import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { SPACING } from '../../ui/theme/metrics';
 import { getHistory } from '../../use-cases/export/get-history';
 import { shareExport } from '../../use-cases/export/share-export';
+import { getProgressFraction } from '../../use-cases/jobs/job';
 import { JobFooter } from '../export/JobFooter';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useAppMutation } from '../shared/use-app-mutation';
@@ -43,7 +44,7 @@ export function HistoryScreen({ corpusId }: { corpusId: string }): ReactElement 
         progress && (
           <JobFooter
             label="Checking bundles"
-            fraction={progress.completedCount / progress.totalCount}
+            fraction={getProgressFraction(progress)}
             onCancel={adoption.cancel}
           />
         )

@@ -11,6 +11,7 @@ import type { Tone } from '../../ui/theme/colors';
 import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
 import type { ImportItemState } from '../../use-cases/import/import-item';
 import type { ImportProgress } from '../../use-cases/import/import-progress';
+import { getProgressFraction } from '../../use-cases/jobs/job';
 import { hasSavedExtraction } from '../../use-cases/sources/source-status';
 
 interface ImportItemDisplay {
@@ -22,18 +23,18 @@ interface ImportItemDisplay {
 // The part of a file's progress bar that copying fills. Reading takes much longer.
 const COPYING_FRACTION = 0.1;
 
-export function getImportFraction({ stage, completedCount, totalCount }: ImportProgress): number {
-  const stageFraction = completedCount / Math.max(1, totalCount);
-  return stage === 'copying'
+export function getImportFraction(progress: ImportProgress): number {
+  const stageFraction = getProgressFraction(progress);
+  return progress.stage === 'copying'
     ? stageFraction * COPYING_FRACTION
     : COPYING_FRACTION + stageFraction * (1 - COPYING_FRACTION);
 }
 
-function describeProgress({ stage, completedCount, totalCount }: ImportProgress): string {
-  if (stage !== 'copying') {
-    const unit = stage === 'reading-pdf' ? 'page' : 'part';
-    return `Reading ${unit} ${formatNumber(completedCount)} of ${formatNumber(totalCount)}`;
-  }
+function describeProgress(progress: ImportProgress): string {
+  const { stage, completedCount, totalCount } = progress;
+  if (stage === 'reading-epub') return `Reading ${Math.floor(getProgressFraction(progress) * 100)}%`;
+  if (stage === 'reading-pdf')
+    return `Reading page ${formatNumber(completedCount)} of ${formatNumber(totalCount)}`;
   if (completedCount === totalCount) return 'Opening';
   return `Copying ${formatByteCount(completedCount)} of ${formatByteCount(totalCount)}`;
 }

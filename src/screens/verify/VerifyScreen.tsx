@@ -12,6 +12,7 @@ import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
+import { getProgressFraction } from '../../use-cases/jobs/job';
 import { openBundle } from '../../use-cases/verify/open-bundle';
 import { JobFooter } from '../export/JobFooter';
 import { usePickedFileJob } from '../shared/use-picked-file-job';
@@ -32,7 +33,7 @@ export function VerifyScreen(): ReactElement {
   const footer = job.isRunning ? (
     <JobFooter
       label="Checking the bundle"
-      fraction={job.progress ? job.progress.completedCount / job.progress.totalCount : 0}
+      fraction={getProgressFraction(job.progress)}
       onCancel={job.cancel}
     />
   ) : (

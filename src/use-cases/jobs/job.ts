@@ -6,6 +6,11 @@ export interface Progress {
   totalCount: number;
 }
 
+/** Returns a value from 0 to 1, which is 0 before the first report and for a job without work. */
+export function getProgressFraction(progress: Progress | undefined): number {
+  return progress?.totalCount ? progress.completedCount / progress.totalCount : 0;
+}
+
 /** The last parameter of every long-running use case. */
 export interface JobOptions<JobProgress = Progress> {
   signal?: AbortSignal;
