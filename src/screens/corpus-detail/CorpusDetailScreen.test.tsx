@@ -67,6 +67,15 @@ describe('summary', () => {
     expect(screen.getByText('2 sources are not extracted yet')).toBeOnTheScreen();
   });
 
+  it.each([
+    ['imported', 'Extract all'],
+    ['embedded', 'Export a version'],
+  ] as const)('offers the next step after the stage %s', async (stage, name) => {
+    await showCorpus(stage);
+
+    expect(screen.getByRole('button', { name })).toBeOnTheScreen();
+  });
+
   it("shows each source's share", async () => {
     await showCorpus('chunked');
 

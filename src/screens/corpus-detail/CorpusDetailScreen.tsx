@@ -17,16 +17,15 @@ import { PageTitle } from '../../ui/screen/PageTitle';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { SPACING } from '../../ui/theme/metrics';
-import { getCorpusOverview, type SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
-import type { ImportQueue } from '../../use-cases/import/import-queue';
+import { getCorpusOverview } from '../../use-cases/corpora/get-corpus-overview';
 import { ImportSheet } from '../import/ImportSheet';
 import { useImportActions } from '../import/use-import-actions';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useAppQuery } from '../shared/use-app-query';
-import { ActionTiles, NextStepButton } from './CorpusActions';
+import { ActionTiles } from './ActionTiles';
 import { CorpusMenu } from './CorpusMenu';
 import { EmbeddingProgressCard } from './EmbeddingProgressCard';
-import { openSource } from './open-source';
+import { NextStepButton } from './NextStepButton';
 import { SourceList } from './SourceList';
 import { SourceSharesSection } from './SourceSharesSection';
 
@@ -41,15 +40,22 @@ export function CorpusDetailScreen({ corpusId, importRequest }: CorpusDetailScre
   const [isMenuVisible, setIsMenuVisible] = useState(false);
   if (!query.isSuccess) return <QueryFallback query={query} />;
   const overview = query.data;
-  const { corpus, chunkCounts, sources } = overview;
+  const { corpus, sources } = overview;
+  const unextractedSources = sources.filter((source) => source.status === 'extracted');
 
   const header = (
     <>
       <PageTitle title={corpus.title} subtitle={corpus.description} />
       <View style={styles.summary}>
-        {chunkCounts.total > 0 && <EmbeddingProgressCard chunkCounts={chunkCounts} />}
-        <ActionTiles overview={overview} importActions={importActions} />
-        <UnextractedSourcesNotice sources={sources} queue={importActions.queue} />
+        <EmbeddingProgressCard overview={overview} />
+        <ActionTiles corpusId={corpusId} onImport={importActions.chooseFiles} />
+        {unextractedSources.length > 0 && (
+          <Notice
+            icon={Scissors}
+            title={`${formatCount(unextractedSources.length, 'source is', 'sources are')} not extracted yet`}
+            message="Only extracted text can be embedded and exported."
+          />
+        )}
       </View>
     </>
   );
@@ -58,7 +64,13 @@ export function CorpusDetailScreen({ corpusId, importRequest }: CorpusDetailScre
       title={corpus.title}
       hasLargeTitle
       headerRight={<IconButton label="Corpus menu" icon={Ellipsis} onPress={() => setIsMenuVisible(true)} />}
-      footer={<NextStepButton overview={overview} importActions={importActions} />}
+      footer={
+        <NextStepButton
+          overview={overview}
+          unextractedSources={unextractedSources}
+          importActions={importActions}
+        />
+      }
     >
       {sources.length === 0 ? (
         <ScrollBody>
@@ -85,29 +97,6 @@ export function CorpusDetailScreen({ corpusId, importRequest }: CorpusDetailScre
       <CorpusMenu corpus={corpus} isVisible={isMenuVisible} onClose={() => setIsMenuVisible(false)} />
       <ImportSheet actions={importActions} overview={overview} />
     </Screen>
-  );
-}
-
-function UnextractedSourcesNotice({
-  sources,
-  queue,
-}: {
-  sources: readonly SourceOverview[];
-  queue: ImportQueue;
-}): ReactElement | null {
-  const unextractedSources = sources.filter((source) => source.status === 'extracted');
-  if (unextractedSources.length === 0) return null;
-  return (
-    <Notice
-      icon={Scissors}
-      title={`${formatCount(unextractedSources.length, 'source is', 'sources are')} not extracted yet`}
-      message="Only extracted text can be embedded and exported."
-      action={
-        unextractedSources.length === 1
-          ? { label: 'Choose sections', onPress: () => openSource(unextractedSources[0]) }
-          : { label: 'Extract all', onPress: () => queue.showImportedSources(unextractedSources) }
-      }
-    />
   );
 }
 
