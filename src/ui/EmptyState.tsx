@@ -34,7 +34,7 @@ export function EmptyState({
           {title}
         </Text>
         {message !== undefined && (
-          <Text preset="secondary" color="textSecondary" isCentered>
+          <Text preset="secondary" color="textSecondary" isCentered style={styles.message}>
             {message}
           </Text>
         )}
@@ -52,7 +52,8 @@ const styles = StyleSheet.create({
     gap: SPACING.xl,
     paddingVertical: SPACING.xxxl,
   },
-  texts: { width: '100%', maxWidth: 310, gap: SPACING.sm },
-  title: { fontSize: 24, lineHeight: 30 },
+  texts: { width: '100%', alignItems: 'center', gap: SPACING.sm },
+  title: { fontSize: 22, lineHeight: 28 },
+  message: { maxWidth: 310 },
   actions: { width: '100%', maxWidth: 250, gap: SPACING.sm },
 });

@@ -50,14 +50,15 @@ const useStyles = createStyles((colors) => ({
     width: TRACK_WIDTH,
     padding: TRACK_PADDING,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.border,
+    backgroundColor: colors.switchTrack,
   },
   trackOn: { backgroundColor: colors.accent },
   thumb: {
     width: THUMB_SIZE,
     height: THUMB_SIZE,
     borderRadius: RADIUS.pill,
-    backgroundColor: colors.textSecondary,
+    backgroundColor: colors.switchThumb,
+    boxShadow: '0 1px 2px rgba(0, 0, 0, 0.24)',
   },
   thumbOn: { backgroundColor: colors.onAccent },
 }));

@@ -1,11 +1,13 @@
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import type { ParsedPdf } from '../../domain/pdf/parse-pdf';
 import { RowGroup } from '../../ui/Card';
 import { formatCount, formatNumber } from '../../ui/format';
 import { Notice } from '../../ui/Notice';
-import { Row } from '../../ui/Row';
 import { SwitchRow } from '../../ui/SwitchRow';
+import { TextButton } from '../../ui/TextButton';
+import { SPACING } from '../../ui/theme/metrics';
 import { formatExamples, formatPageList } from './format-lists';
 import { PageRangeRow } from './PageRangeRow';
 import { RecurringLinesSheet } from './RecurringLinesSheet';
@@ -39,21 +41,22 @@ export function PdfSettings({ draft, document }: PdfSettingsProps): ReactElement
   return (
     <>
       <RowGroup>
-        <SwitchRow
-          title="Remove headers and footers"
-          subtitle={document ? describeRecurringLines(document) : 'Looking…'}
-          isOn={form.stripHeaders}
-          onChange={(stripHeaders) => updateForm({ stripHeaders })}
-        />
-        {recurringLines.length > 0 && (
-          <Row
-            title="See the repeated lines"
-            variant="action"
-            trailing={formatNumber(recurringLines.length)}
-            hasChevron
-            onPress={() => setIsLineListVisible(true)}
+        <View>
+          <SwitchRow
+            title="Remove headers and footers"
+            subtitle={document ? describeRecurringLines(document) : 'Looking…'}
+            isOn={form.stripHeaders}
+            onChange={(stripHeaders) => updateForm({ stripHeaders })}
           />
-        )}
+          {recurringLines.length > 0 && (
+            <TextButton
+              label="See the repeated lines"
+              preset="caption"
+              onPress={() => setIsLineListVisible(true)}
+              style={styles.linesButton}
+            />
+          )}
+        </View>
         <SwitchRow
           title="Remove page numbers"
           subtitle={document ? describePageNumbers(document) : 'Looking…'}
@@ -89,3 +92,8 @@ export function PdfSettings({ draft, document }: PdfSettingsProps): ReactElement
     </>
   );
 }
+
+const styles = StyleSheet.create({
+  // The target overlaps the bottom padding of the switch's row.
+  linesButton: { alignSelf: 'flex-start', marginTop: -SPACING.lg, paddingHorizontal: SPACING.lg },
+});

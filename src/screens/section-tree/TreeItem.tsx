@@ -1,11 +1,12 @@
 import ChevronDown from 'lucide-react-native/icons/chevron-down';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import type { ReactElement, ReactNode } from 'react';
-import { StyleSheet } from 'react-native';
+import { View } from 'react-native';
 import type { TreeRow } from '../../domain/sections/section-tree';
 import { GroupedItem } from '../../ui/Card';
 import { IconButton } from '../../ui/IconButton';
 import { SPACING } from '../../ui/theme/metrics';
+import { createStyles } from '../../ui/theme/theme';
 import type { SectionTree } from './use-section-tree';
 
 // Deeper levels share the last indent, which leaves room for the heading on a narrow phone.
@@ -17,15 +18,15 @@ interface TreeItemProps {
   children: ReactNode;
 }
 
-/** The indented frame of one section in a list. */
+/** The indented frame of one section in a list, with a vertical guide for each ancestor. */
 export function TreeItem({ tree, row, children }: TreeItemProps): ReactElement {
-  const paddingLeft = SPACING.md * Math.min(row.depth, MAX_INDENTED_DEPTH);
+  const styles = useStyles();
+  const indentCount = Math.min(row.depth, MAX_INDENTED_DEPTH);
   return (
-    <GroupedItem
-      isFirst={row === tree.rows[0]}
-      isLast={row === tree.rows.at(-1)}
-      style={[styles.item, { paddingLeft }]}
-    >
+    <GroupedItem isFirst={row === tree.rows[0]} isLast={row === tree.rows.at(-1)} style={styles.item}>
+      {Array.from({ length: indentCount }, (_, depth) => (
+        <View key={depth} style={styles.guide} />
+      ))}
       {children}
     </GroupedItem>
   );
@@ -36,6 +37,7 @@ export function CollapseButton({
   row,
   heading,
 }: Omit<TreeItemProps, 'children'> & { heading: string }): ReactElement | null {
+  const styles = useStyles();
   if (row.isExpanded === null) return null;
   return (
     <IconButton
@@ -49,8 +51,17 @@ export function CollapseButton({
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles((colors) => ({
   item: { flexDirection: 'row', alignItems: 'center' },
+  // Shifted into the padding of the row's content, so that it lies under the start of the ancestor.
+  guide: {
+    left: SPACING.lg + 2,
+    width: SPACING.lg,
+    alignSelf: 'stretch',
+    borderLeftWidth: 2,
+    borderColor: colors.border,
+    pointerEvents: 'none',
+  },
   // The target overlaps the padding of the row beside it.
   collapseButton: { alignSelf: 'stretch', marginLeft: -SPACING.md },
-});
+}));

@@ -13,6 +13,8 @@ export const LIGHT_COLORS = {
   danger: '#B3261E',
   dangerMuted: '#FBE4E1',
   highlight: '#F9E9A8',
+  switchTrack: '#C9C4B6',
+  switchThumb: '#FFFFFF',
   backdrop: 'rgba(20, 19, 16, 0.48)',
 };
 
@@ -34,6 +36,8 @@ export const DARK_COLORS: Colors = {
   danger: '#F2938B',
   dangerMuted: '#3D1B18',
   highlight: '#4D4313',
+  switchTrack: '#3E423C',
+  switchThumb: '#C8C5BB',
   backdrop: 'rgba(0, 0, 0, 0.66)',
 };
 
