@@ -8,7 +8,8 @@ export interface LineText {
 }
 
 // Lengths are in ems. PDFium misses some spaces between text objects; a gap this wide is always one.
-const MIN_UNREPORTED_SPACE_WIDTH = 0.22;
+const MIN_UNREPORTED_SPACE_WIDTH = 0.16;
+const MIN_REPORTED_SPACE_WIDTH = 0.11;
 // Justification spreads CJK characters, and PDFium reports narrower gaps between them as spaces.
 const MIN_CJK_SPACE_WIDTH = 0.5;
 const MIN_SUPERSCRIPT_RISE = 0.2;
@@ -56,8 +57,9 @@ function isSeparatedBySpace(previous: Glyph, glyph: Glyph, mainRun: TextRun): bo
   // PDFium also reports a line break wherever the baseline shifts, as after a subscript.
   const isShifted =
     previous.run.fontSize !== glyph.run.fontSize && previous.run.baseline !== glyph.run.baseline;
-  if (isReported) return !isShifted || gap >= MIN_UNREPORTED_SPACE_WIDTH / 2;
-  return gap >= MIN_UNREPORTED_SPACE_WIDTH;
+  if (isReported) return !isShifted || gap >= MIN_REPORTED_SPACE_WIDTH;
+  // A change of font leaves a small gap before punctuation too.
+  return gap >= MIN_UNREPORTED_SPACE_WIDTH * (/^[.,;:)\]]/.test(glyph.text) ? 2 : 1);
 }
 
 function isSuperscript(run: TextRun, mainRun: TextRun): boolean {

@@ -18,7 +18,7 @@ export interface EdgeRow {
   isOutermost: boolean;
 }
 
-export interface PageEdges {
+interface PageEdges {
   /** Each from the edge inward. */
   top: EdgeRow[];
   bottom: EdgeRow[];

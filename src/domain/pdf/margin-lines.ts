@@ -7,7 +7,7 @@ import { findRepeatedLines } from './repeated-lines';
 import { findRunningLines } from './running-lines';
 
 /** A page whose margin lines are out of `lines` and `sideLines`. */
-export interface SeparatedPage extends PageLines {
+interface SeparatedPage extends PageLines {
   headerLines: TextLine[];
   pageNumberLines: TextLine[];
 }

@@ -20,12 +20,12 @@ const MAX_LABEL_LETTER_COUNT = 12;
 const LABEL =
   /^(?:\p{L}+\.? )?(?:[\d.]+|[IVXLC]+|[A-Z](?:\.\d+)*)[.:]?$|^第.{1,5}[章部節节]$|^(?:chapter|part|book) \p{L}+$/iu;
 // Typesetting systems leave anchor names such as "Section_3" in place of titles.
-const PLACEHOLDER_TITLE = /^[A-Za-z]+_\d+$/;
+const PLACEHOLDER_TITLE = /^(?:section|sec|figure|fig|table)_\d+$/i;
 // Chromium moves the number of a right-to-left title to its end.
 const MISORDERED_TITLE = /^\. /;
 // In ems. A destination may be at the heading's baseline or slightly below it.
 const DESTINATION_TOLERANCE = 0.4;
-const MAX_HEADING_DISTANCE = 8;
+const MAX_HEADING_DISTANCE = 10;
 const UNTITLED_HEADING = 'Untitled section';
 
 /** Locates each outline entry on its page: at its printed heading, or else at its destination. */
@@ -61,6 +61,8 @@ export async function findOutlineAnchors(
       continue;
     }
     const anchor = locateEntry(entry, entry.page, getPageRows(entry.page), usedRows, bodyFontSize);
+    // An anchor name without a printed heading says nothing, so its text stays in the section before.
+    if (PLACEHOLDER_TITLE.test(anchor.heading) && anchor.headingRows.length === 0) continue;
     for (const row of anchor.headingRows) usedRows.add(row);
     for (const { title, depth } of ancestors)
       anchors.push({ ...anchor, heading: cleanLine(title) || UNTITLED_HEADING, depth, headingRows: [] });

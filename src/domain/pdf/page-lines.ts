@@ -7,6 +7,8 @@ import { RIGHT_TO_LEFT_LETTER } from './scripts';
 /** Replaces `UNMAPPED_GLYPH` from here on, because `cleanLine` would remove that. It is a private-use character. */
 export const UNKNOWN_GLYPH = '\uE7FF';
 
+// Word marks notes with the Symbol font's asterisk, which it maps into the private use area.
+const SYMBOL_FONT_ASTERISK = '\uf02a';
 const DIRECTION_SAMPLE_PAGE_COUNT = 50;
 // Right-to-left documents quote code and Latin text at length, so a minority of such lines suffices.
 const MIN_RIGHT_TO_LEFT_SHARE = 0.3;
@@ -66,5 +68,7 @@ function createTextLine(line: PdfLine, streamIndex: number, page: LayoutPage): T
 
 function cleanLineText(text: string): string {
   const hyphenatedText = text.endsWith('\u00ad') ? `${text.slice(0, -1)}-` : text;
-  return cleanLine(hyphenatedText.replaceAll(UNMAPPED_GLYPH, UNKNOWN_GLYPH));
+  return cleanLine(
+    hyphenatedText.replaceAll(UNMAPPED_GLYPH, UNKNOWN_GLYPH).replaceAll(SYMBOL_FONT_ASTERISK, '*'),
+  );
 }

@@ -31,8 +31,7 @@ const YEAR_STATEMENTS = [
   /\bpublished(?: online)?:? .{0,24}\d{4}/i,
   /(?:©|\(c\)|copyright)\D{0,40}\d{4}(?:\s*[,–-]+\s*\d{4})*/i,
 ];
-// Symbol fonts map their asterisks into the private use area.
-const TRAILING_NOTE_MARKER = /[\s*∗†‡⁰¹²³⁴-⁹\uf000-\uf0ff]+$/;
+const TRAILING_NOTE_MARKER = /[\s*∗†‡⁰¹²³⁴-⁹]+$/;
 // The copyright page follows the half title and the title page.
 const IMPRINT_PAGE_COUNT = 6;
 const MAX_TITLE_LENGTH = 300;

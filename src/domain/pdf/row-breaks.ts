@@ -15,7 +15,7 @@ import {
 import { getLinePitch, hasRoomFor, MIN_INDENT, type Typography } from './typography';
 
 /** What separates a row from the one above it. */
-export type RowBreak = 'wrap' | 'line' | 'paragraph';
+type RowBreak = 'wrap' | 'line' | 'paragraph';
 
 /** The evidence about one row, given the block above it. */
 interface RowContext {

@@ -79,6 +79,14 @@ describe('outline sections', () => {
     ]);
   });
 
+  it('drops an anchor name that has no printed heading', async () => {
+    const outline = [createEntry('Diet', 1), createEntry('Section_2', 2)];
+
+    expect(await parseSections([['Insects.'], ['Worms.']], outline)).toEqual([
+      ['Diet', 'Insects.', 'Worms.'],
+    ]);
+  });
+
   it('gives a parent only the text before its first child', async () => {
     const outline = [createEntry('Part', 1), createEntry('Chapter', 2, { depth: 1 })];
 
