@@ -172,7 +172,7 @@ describe('Restore', () => {
     await restoreThroughScreen(newPhone, backup);
     newPhone.documentPicker.queueFiles(createExternalFile('v2.corpus', laterBundle));
 
-    await press('Add later bundles');
+    await press('Add later versions');
     await screen.findByText('The next export is version 3');
     const nextBundle = await exportThroughScreen(newPhone);
 

@@ -19,12 +19,19 @@ import {
   shareBackupFile,
   type BackupFile,
 } from '../../use-cases/backup/backup-file';
+import type { BackupSummary } from '../../use-cases/backup/get-backup-summary';
 import { Hero } from '../export/Hero';
 import { useAppContext } from '../shared/AppContextProvider';
 import { useAppMutation } from '../shared/use-app-mutation';
+import { ContentsCard } from './ContentsCard';
+
+interface BackupReadyProps {
+  backup: BackupFile;
+  summary: BackupSummary;
+}
 
 /** Offers the finished file, and deletes the app's own copy when the screen closes. */
-export function BackupReady({ backup }: { backup: BackupFile }): ReactElement {
+export function BackupReady({ backup, summary }: BackupReadyProps): ReactElement {
   const context = useAppContext();
   const [isSaved, setIsSaved] = useState(false);
   // Android's share sheet closes before the receiving app has read the file, and a save can outlast the screen.
@@ -56,6 +63,13 @@ export function BackupReady({ backup }: { backup: BackupFile }): ReactElement {
 
   const footer = (
     <>
+      <Button
+        label="Share"
+        icon={Share}
+        variant="muted"
+        isDisabled={saving.isRunning}
+        onPress={sharing.run}
+      />
       {isSaved ? (
         <Button label="Done" onPress={() => router.dismissTo(`/corpus/${backup.corpusId}`)} />
       ) : (
@@ -66,13 +80,6 @@ export function BackupReady({ backup }: { backup: BackupFile }): ReactElement {
           onPress={saving.run}
         />
       )}
-      <Button
-        label="Share"
-        icon={Share}
-        variant="muted"
-        isDisabled={saving.isRunning}
-        onPress={sharing.run}
-      />
     </>
   );
   return (
@@ -83,12 +90,14 @@ export function BackupReady({ backup }: { backup: BackupFile }): ReactElement {
           title={isSaved ? 'Backup saved' : 'Ready to save'}
           subtitle={
             isSaved
-              ? 'To use it on another phone, choose Restore a backup there.'
+              ? 'Open it on any phone with Restore a backup.'
               : 'Keep it somewhere other than this phone.'
           }
         />
+        <ContentsCard {...summary} caption={summary.corpus.title} />
         <RowGroup>
           <Row
+            variant="strong"
             leading={<IconTile icon={FileArchive} tone="neutral" />}
             title={backup.fileName}
             subtitle={`ZIP file · ${formatByteCount(backup.byteCount)}`}

@@ -33,10 +33,10 @@ export function BackupScreen({ corpusId }: { corpusId: string }): ReactElement {
   const job = useJob<void, BackupFile>((context, _input, options) =>
     createBackup(context, corpusId, options),
   );
-  if (job.result) return <BackupReady backup={job.result} />;
   if (!query.isSuccess) return <QueryFallback query={query} title="Back up" />;
 
   const summary = query.data;
+  if (job.result) return <BackupReady backup={job.result} summary={summary} />;
   const footer = job.isRunning ? (
     <JobFooter label="Making the backup" fraction={getProgressFraction(job.progress)} onCancel={job.cancel} />
   ) : (

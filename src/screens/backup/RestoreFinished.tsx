@@ -53,9 +53,9 @@ export function RestoreFinished({ restored }: { restored: RestoredCorpus }): Rea
         <RowGroup>
           <Row
             title={`The next export is version ${corpus.nextVersion}`}
-            subtitle="If you exported after making this backup, add those bundles first, so that no version number repeats."
+            subtitle="If you exported after making this backup, add those files first, so that no version number repeats."
           />
-          <Row variant="action" title="Add later bundles" onPress={adoption.run} />
+          <Row variant="action" title="Add later versions" onPress={adoption.run} />
         </RowGroup>
         <Notice
           icon={KeyRound}

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import ArchiveRestore from 'lucide-react-native/icons/archive-restore';
 import ArchiveX from 'lucide-react-native/icons/archive-x';
+import FileArchive from 'lucide-react-native/icons/file-archive';
 import Library from 'lucide-react-native/icons/library';
 import type { ReactElement } from 'react';
 import { hasErrorCode } from '../../domain/errors/app-error';
@@ -9,14 +10,17 @@ import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
 import { formatRecentDate } from '../../ui/format';
+import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { CorpusExistsError, restoreBackup } from '../../use-cases/backup/restore-backup';
 import { getProgressFraction } from '../../use-cases/jobs/job';
+import { Hero } from '../export/Hero';
 import { JobFooter } from '../export/JobFooter';
 import { useAppContext } from '../shared/AppContextProvider';
 import { usePickedFileJob } from '../shared/use-picked-file-job';
+import { RestoreExplanation } from './RestoreExplanation';
 import { RestoreFinished } from './RestoreFinished';
 
 export function RestoreScreen(): ReactElement {
@@ -41,7 +45,10 @@ export function RestoreScreen(): ReactElement {
         {job.error ? (
           <Failure error={job.error} fileName={fileName} />
         ) : (
-          <EmptyState icon={ArchiveRestore} {...describeState(job, fileName)} />
+          <>
+            <Hero icon={ArchiveRestore} {...describeState(job, fileName)} />
+            <RestoreExplanation />
+          </>
         )}
       </ScrollBody>
     </Screen>
@@ -51,14 +58,10 @@ export function RestoreScreen(): ReactElement {
 function describeState(
   { isRunning, isCancelled }: { isRunning: boolean; isCancelled: boolean },
   fileName: string,
-): { title: string; message: string } {
-  if (isRunning) return { title: 'Restoring…', message: fileName };
-  if (isCancelled) return { title: 'Restore cancelled', message: 'Nothing was added to this phone.' };
-  return {
-    title: 'Bring a corpus back',
-    message:
-      'Choose a backup made on this phone or another. The corpus is added with its documents, weights and history. Your other corpora stay as they are.',
-  };
+): { title: string; subtitle: string } {
+  if (isRunning) return { title: 'Restoring…', subtitle: fileName };
+  if (isCancelled) return { title: 'Restore cancelled', subtitle: 'Nothing was added to this phone.' };
+  return { title: 'Bring a corpus back', subtitle: 'From a backup made on this phone or another.' };
 }
 
 function Failure({ error, fileName }: { error: Error; fileName: string }): ReactElement {
@@ -89,7 +92,12 @@ function Failure({ error, fileName }: { error: Error; fileName: string }): React
         message={isOutOfSpace ? 'Free some space on this phone and try again.' : getErrorMessage(error)}
       />
       <RowGroup>
-        <Row title={fileName} subtitle="Nothing on this phone was changed." />
+        <Row
+          variant="strong"
+          leading={<IconTile icon={FileArchive} tone="neutral" />}
+          title={fileName}
+          subtitle="Nothing on this phone was changed."
+        />
       </RowGroup>
     </>
   );

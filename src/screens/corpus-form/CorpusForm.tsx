@@ -58,7 +58,7 @@ export function CorpusForm({ corpus, onEdit, onCancel, onSaved }: CorpusFormProp
         label="Title"
         value={values.title}
         error={isSubmitted || values.title.trim() !== '' ? errors?.title?.message : undefined}
-        placeholder="Name your collection"
+        placeholder="Name your corpus"
         autoFocus
         autoCapitalize="words"
         enterKeyHint="next"

@@ -1,33 +1,44 @@
+import CircleAlert from 'lucide-react-native/icons/circle-alert';
+import CircleCheck from 'lucide-react-native/icons/circle-check';
 import Copy from 'lucide-react-native/icons/copy';
+import Smartphone from 'lucide-react-native/icons/smartphone';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { formatCount } from '../../ui/format';
-import { Notice } from '../../ui/Notice';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
 import {
   DEVICE_CHECK_NAMES,
   runDeviceChecks,
   type DeviceCheckResult,
 } from '../../use-cases/device-check/run-device-checks';
+import { Hero } from '../export/Hero';
 import { useCopyText } from '../shared/use-copy-text';
 import { useJob } from '../shared/use-job';
 import { DeviceCheckRow } from './DeviceCheckRow';
 import { formatReport } from './format-results';
 
-function Summary({ results }: { results: DeviceCheckResult[] }): ReactElement {
+function Summary({ results }: { results: DeviceCheckResult[] | undefined }): ReactElement {
+  if (!results) {
+    return (
+      <Hero
+        icon={Smartphone}
+        title="Test each part"
+        subtitle="Your corpora and signing key are not touched."
+      />
+    );
+  }
   const failureCount = results.filter((result) => result.failure).length;
   if (failureCount === 0) {
-    return <Notice tone="accent" title="Everything works" message="This phone passed every check." />;
+    return <Hero icon={CircleCheck} title="Everything works" subtitle="This phone passed every check." />;
   }
   return (
-    <Notice
+    <Hero
+      icon={CircleAlert}
       tone="danger"
       title={`${formatCount(failureCount, 'check')} failed`}
-      message="Restart the app and run the checks again. If one still fails, copy the results and send them to the developer."
+      subtitle="Restart the app and run the checks again. If one still fails, copy the results and send them to the developer."
     />
   );
 }
@@ -62,15 +73,8 @@ export function DeviceCheckScreen(): ReactElement {
         </>
       }
     >
-      <ScrollBody gap={SPACING.lg}>
-        {finalResults ? (
-          <Summary results={finalResults} />
-        ) : (
-          <Text preset="secondary" color="textSecondary">
-            Tests each part of the app on this phone with a small sample. Your corpora and your signing key
-            are not touched.
-          </Text>
-        )}
+      <ScrollBody>
+        <Summary results={finalResults} />
         <RowGroup>
           {DEVICE_CHECK_NAMES.map((name, index) => (
             <DeviceCheckRow

@@ -1,6 +1,7 @@
 import { router } from 'expo-router';
 import Search from 'lucide-react-native/icons/search';
 import Share from 'lucide-react-native/icons/share';
+import Sparkles from 'lucide-react-native/icons/sparkles';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { formatCount } from '../../ui/format';
@@ -28,6 +29,7 @@ export function EmbedActions({ corpusId, job, unembeddedCount }: EmbedActionsPro
     return (
       <Button
         label={job.error ? 'Try again' : `Embed ${formatCount(unembeddedCount, 'chunk')}`}
+        icon={Sparkles}
         onPress={job.run}
       />
     );

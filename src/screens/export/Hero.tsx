@@ -13,12 +13,17 @@ interface HeroProps {
   subtitle: string;
 }
 
-/** The centered heading of a screen about one bundle. */
+/** The centered heading of a screen for one task, such as an export or a restore. */
 export function Hero({ icon, tone, title, subtitle }: HeroProps): ReactElement {
   return (
     <View style={styles.hero}>
       <IconTile icon={icon} tone={tone} size={56} />
-      <Text role="heading" preset="largeTitle" isCentered style={styles.title}>
+      <Text
+        role={tone === 'danger' ? 'alert' : 'heading'}
+        preset="largeTitle"
+        isCentered
+        style={styles.title}
+      >
         {title}
       </Text>
       <Text preset="secondary" color="textSecondary" isCentered>

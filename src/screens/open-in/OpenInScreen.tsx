@@ -20,6 +20,7 @@ import { SectionHeader } from '../../ui/SectionHeader';
 import { listCorpusSummaries, type CorpusSummary } from '../../use-cases/corpora/list-corpus-summaries';
 import { releaseFile } from '../../use-cases/import/release-file';
 import { CorpusFormSheet } from '../corpus-form/CorpusFormSheet';
+import { Hero } from '../export/Hero';
 import { QueryFallback } from '../shared/QueryFallback';
 import { SourceCover } from '../shared/SourceCover';
 import { useAppQuery } from '../shared/use-app-query';
@@ -63,6 +64,11 @@ export function OpenInScreen(): ReactElement {
         keyExtractor={(corpus) => corpus.id}
         ListHeaderComponent={
           <>
+            <Hero
+              icon={FileInput}
+              title="Add to a corpus"
+              subtitle="The app keeps its own copy on this phone."
+            />
             <FileSummary files={files} />
             <SectionHeader title="Choose a corpus" />
           </>

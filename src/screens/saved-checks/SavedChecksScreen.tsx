@@ -37,8 +37,9 @@ export function SavedChecksScreen({ corpusId }: { corpusId: string }): ReactElem
 
   if (results.length === 0) {
     return (
-      <Screen title={TITLE}>
+      <Screen title={TITLE} hasLargeTitle>
         <ScrollBody>
+          <PageTitle title={TITLE} />
           <EmptyState
             icon={ListChecks}
             title="No saved checks yet"

@@ -1,22 +1,24 @@
 import FileSearch from 'lucide-react-native/icons/file-search';
+import FileX from 'lucide-react-native/icons/file-x';
 import ShieldX from 'lucide-react-native/icons/shield-x';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 import { isInvalidBundleError } from '../../domain/bundle/verify-bundle';
 import { hasErrorCode } from '../../domain/errors/app-error';
 import { getErrorMessage, type ErrorCode } from '../../domain/errors/error-messages';
 import { Button } from '../../ui/Button';
-import { Card } from '../../ui/Card';
+import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { IconTile } from '../../ui/IconTile';
+import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
 import { getProgressFraction } from '../../use-cases/jobs/job';
 import { openBundle } from '../../use-cases/verify/open-bundle';
+import { Hero } from '../export/Hero';
 import { JobFooter } from '../export/JobFooter';
 import { usePickedFileJob } from '../shared/use-picked-file-job';
 import { BundleDetails } from './BundleDetails';
+import { VerifyExplanation } from './VerifyExplanation';
 
 // The messages of these errors locate the field, which the bundle's author needs in order to fix it.
 const FIELD_ERROR_CODES: ErrorCode[] = [
@@ -48,15 +50,14 @@ export function VerifyScreen(): ReactElement {
           {job.error ? (
             <Failure error={job.error} fileName={fileName} />
           ) : (
-            <EmptyState
-              icon={FileSearch}
-              title={job.isRunning ? 'Checking…' : 'Check any bundle'}
-              message={
-                job.isRunning
-                  ? fileName
-                  : 'See whether a .corpus file is intact, who signed it and which sources it holds. Nothing is added to your library.'
-              }
-            />
+            <>
+              <Hero
+                icon={FileSearch}
+                title={job.isRunning ? 'Checking…' : 'Check any bundle'}
+                subtitle={job.isRunning ? fileName : 'Choose a .corpus file. It is read, not imported.'}
+              />
+              <VerifyExplanation />
+            </>
           )}
         </ScrollBody>
       )}
@@ -65,25 +66,23 @@ export function VerifyScreen(): ReactElement {
 }
 
 function Failure({ error, fileName }: { error: Error; fileName: string }): ReactElement {
+  const isFieldError = FIELD_ERROR_CODES.some((code) => hasErrorCode(error, code));
   return (
-    <EmptyState
-      icon={ShieldX}
-      tone="danger"
-      title={isInvalidBundleError(error) ? 'Not valid' : 'Could not be checked'}
-      message={getErrorMessage(error)}
-    >
-      <Card style={styles.details}>
-        <Text preset="caption" isStrong isCentered numberOfLines={3}>
-          {fileName}
-        </Text>
-        {FIELD_ERROR_CODES.some((code) => hasErrorCode(error, code)) && (
-          <Text selectable preset="caption" color="textSecondary" isCentered>
-            {error.message}
-          </Text>
-        )}
-      </Card>
-    </EmptyState>
+    <>
+      <EmptyState
+        icon={ShieldX}
+        tone="danger"
+        title={isInvalidBundleError(error) ? 'Not valid' : 'Could not be checked'}
+        message={getErrorMessage(error)}
+      />
+      <RowGroup>
+        <Row
+          variant="strong"
+          leading={<IconTile icon={FileX} tone="neutral" />}
+          title={fileName}
+          subtitle={isFieldError ? error.message : undefined}
+        />
+      </RowGroup>
+    </>
   );
 }
-
-const styles = StyleSheet.create({ details: { gap: SPACING.xs, padding: SPACING.md } });
