@@ -11,7 +11,8 @@ import { Touchable } from '../../ui/Touchable';
 import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
 import type { ImportItem } from '../../use-cases/import/import-item';
 import { canOpenSource, openSource } from '../corpus-detail/open-source';
-import { getImportFraction, getImportItemDisplay } from './import-item-display';
+import { getImportItemDisplay } from './import-item-display';
+import { getImportFraction } from './import-progress-display';
 
 const TILE_SIZE = 38;
 

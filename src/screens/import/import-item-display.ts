@@ -5,38 +5,18 @@ import Copy from 'lucide-react-native/icons/copy';
 import FileText from 'lucide-react-native/icons/file-text';
 import FileX from 'lucide-react-native/icons/file-x';
 import Scissors from 'lucide-react-native/icons/scissors';
-import { formatByteCount, formatCount, formatNumber } from '../../ui/format';
+import { formatCount } from '../../ui/format';
 import type { IconComponent } from '../../ui/Icon';
 import type { Tone } from '../../ui/theme/colors';
 import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
 import type { ImportItemState } from '../../use-cases/import/import-item';
-import type { ImportProgress } from '../../use-cases/import/import-progress';
-import { getProgressFraction } from '../../use-cases/jobs/job';
 import { hasSavedExtraction } from '../../use-cases/sources/source-status';
+import { describeProgress } from './import-progress-display';
 
 interface ImportItemDisplay {
   icon: IconComponent;
   tone: Tone;
   text: string;
-}
-
-// The part of a file's progress bar that copying fills. Reading takes much longer.
-const COPYING_FRACTION = 0.1;
-
-export function getImportFraction(progress: ImportProgress): number {
-  const stageFraction = getProgressFraction(progress);
-  return progress.stage === 'copying'
-    ? stageFraction * COPYING_FRACTION
-    : COPYING_FRACTION + stageFraction * (1 - COPYING_FRACTION);
-}
-
-function describeProgress(progress: ImportProgress): string {
-  const { stage, completedCount, totalCount } = progress;
-  if (stage === 'reading-epub') return `Reading ${Math.floor(getProgressFraction(progress) * 100)}%`;
-  if (stage === 'reading-pdf')
-    return `Reading page ${formatNumber(completedCount)} of ${formatNumber(totalCount)}`;
-  if (completedCount === totalCount) return 'Opening';
-  return `Copying ${formatByteCount(completedCount)} of ${formatByteCount(totalCount)}`;
 }
 
 function describeImportedSource(sectionCount: number | null, source: SourceOverview | undefined): string {
