@@ -16,7 +16,11 @@ const NUMBER_WORDS =
     ' ',
   );
 const TENS_WORDS = 'twenty thirty forty fifty sixty seventy eighty ninety'.split(' ');
-const SPELLED_NUMBER = `(?:${TENS_WORDS.join('|')})(?:-(?:${NUMBER_WORDS.slice(0, 9).join('|')}))?|${NUMBER_WORDS.join('|')}`;
+const UNITS_WORD = `(?:${NUMBER_WORDS.slice(0, 9).join('|')})`;
+// After a space, the units must end the label: "Chapter Twenty Two Roads" can be chapter 20, "Two Roads".
+const UNITS_SUFFIX = `(?:[-‐–]${UNITS_WORD}| ${UNITS_WORD}(?=$|[.:,]| ?[–—-]))?`;
+const SPELLED_BELOW_100 = `(?:${TENS_WORDS.join('|')})${UNITS_SUFFIX}|${NUMBER_WORDS.join('|')}`;
+const SPELLED_NUMBER = `${UNITS_WORD}[ -]hundred(?:(?:[ -]and)?[ -](?:${SPELLED_BELOW_100}))?|${SPELLED_BELOW_100}`;
 const ROMAN_NUMERAL = '(?=[clxvi])c{0,3}(?:xc|xl|l?x{0,3})(?:ix|iv|v?i{0,3})';
 const ROMAN_DIGITS: Record<string, number> = { i: 1, v: 5, x: 10, l: 50, c: 100 };
 const CJK_DIGITS = '〇一二三四五六七八九';
@@ -54,17 +58,25 @@ function parseCjkNumeral(numeral: string): number {
   return total + digits;
 }
 
+function parseSpelledNumber(text: string): number {
+  let total = 0;
+  for (const word of text.split(/[^a-z]/)) {
+    if (word === 'hundred') total *= 100;
+    else if (TENS_WORDS.includes(word)) total += (TENS_WORDS.indexOf(word) + 2) * 10;
+    else if (word !== 'and') total += NUMBER_WORDS.indexOf(word) + 1;
+  }
+  return total;
+}
+
 function parseNumber(text: string): number {
   if (/^\d/.test(text)) return Number(text);
   if (/^[clxvi]+$/.test(text)) return parseRomanNumeral(text);
   if (!/^[a-z]/.test(text)) return parseCjkNumeral(text);
-  const [firstWord, secondWord] = text.split('-');
-  if (!TENS_WORDS.includes(firstWord)) return NUMBER_WORDS.indexOf(firstWord) + 1;
-  return (TENS_WORDS.indexOf(firstWord) + 2) * 10 + NUMBER_WORDS.indexOf(secondWord) + 1;
+  return parseSpelledNumber(text);
 }
 
 // Longer than any label. Only the start of a heading is examined.
-const MAX_LABEL_LENGTH = 32;
+const MAX_LABEL_LENGTH = 48;
 
 /** Reads the number that starts `heading`, in Arabic, Roman or CJK numerals or in English words. */
 export function parseChapterNumber(heading: string): ChapterNumber | null {

@@ -32,6 +32,8 @@ describe('findSentenceRanges', () => {
 
   it.each([
     ['a title', 'Mr. Darwin met Dr. Hooker at St. Andrews.'],
+    ['a rank', 'Maj. Ross wrote to Adm. Fitzroy and Cmdr. Stokes.'],
+    ['an abbreviated first name', 'It was signed by Wm. Smith and Thos. Gray.'],
     ['a scholarly abbreviation', 'See Fig. A in Smith et al. Nature, cf. Jones.'],
     ['an abbreviation with inner periods', 'Some birds, e.g. Finches, reach the U.S. Navy base.'],
     ['initials', 'J. R. R. Tolkien wrote it.'],

@@ -8,6 +8,7 @@ export interface TextRange {
 const ABBREVIATIONS = new Set(
   [
     'mr mrs ms messrs dr drs prof rev hon st mt ft jr sr gen col capt lt sgt gov sen rep pres supt fr',
+    'maj adm cmdr cdr brig cpl pvt insp esq wm thos chas geo jas benj robt',
     'etc vs viz cf al ca approx ibid op cit loc ed eds trans vol vols pp ch chap sec sect fig figs eq eqs',
     'ref refs tab suppl dept univ inc ltd co corp bros ave blvd rd sp spp subsp var',
     'jan feb apr jun jul aug sep sept oct nov dec',

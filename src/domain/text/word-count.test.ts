@@ -13,6 +13,8 @@ describe('countWords', () => {
     ['no word for CJK punctuation', '「山路」、山路。', 2],
     ['Latin words between CJK characters', 'これはDebian GNUです', 5],
     ['supplementary Han characters once', '𠮷𠮷𠮷𠮷', 2],
+    ['a word of mathematical letters once', 'the 𝑙𝑜𝑠𝑠 term', 3],
+    ['no additional word for an emoji inside one', 'bee🐝keeper', 1],
   ])('counts %s', (_description, text, expectedCount) => {
     expect(countWords(text)).toBe(expectedCount);
   });

@@ -5,10 +5,9 @@ const CJK_PUNCTUATION = '\\u3000-\\u303f\\u30fb\\uff01-\\uff0f\\uff1a-\\uff20\\u
 const LOW_SURROGATES = '\\udc00-\\udfff';
 const WHITESPACE_EXCEPT_SPACE = '\\t-\\r\\u00a0\\u1680\\u2000-\\u200a\\u2028\\u2029\\u202f\\u205f';
 
-const UNSPACED_RUN = new RegExp(
-  `[${CJK_LETTERS}${CJK_PUNCTUATION}${LOW_SURROGATES}${WHITESPACE_EXCEPT_SPACE}]+`,
-  'g',
-);
+const UNSPACED_CHARACTERS = CJK_LETTERS + CJK_PUNCTUATION + WHITESPACE_EXCEPT_SPACE;
+// A low surrogate only continues a run, so that an emoji or a mathematical letter does not divide its word.
+const UNSPACED_RUN = new RegExp(`[${UNSPACED_CHARACTERS}][${UNSPACED_CHARACTERS}${LOW_SURROGATES}]*`, 'g');
 const NON_CJK_LETTERS = new RegExp(`[^${CJK_LETTERS}]+`, 'g');
 const CJK_LETTERS_PER_WORD = 2;
 
