@@ -2,6 +2,7 @@ import { createEpub, type ChapterFixture } from '../../test/fixtures/epub-fixtur
 import { createPdf } from '../../test/fixtures/pdf-fixture';
 import type { InputFile } from '../browser/app-driver';
 import { createDemoParagraphs } from './demo-prose';
+import { addTitlePage } from './pdf-title-page';
 
 function createChapter(heading: string, children: ChapterFixture[] = []): ChapterFixture {
   return {
@@ -44,7 +45,7 @@ export const HANDBOOK_EPUB: InputFile = {
   }),
 };
 
-/** A 24-page PDF with headings but no outline, and three pages without text. */
+/** A 25-page PDF with headings but no outline, and three pages without text. */
 export async function createReportPdf(): Promise<InputFile> {
   const headings = ['Summary', 'The Sites', 'Counts', 'Conclusions'];
   const blankPages = [8, 9, 20];
@@ -56,7 +57,8 @@ export async function createReportPdf(): Promise<InputFile> {
           ...createDemoParagraphs(index, [4, 3, 5]),
         ],
   );
-  return { name: 'winter-count.pdf', bytes: await createPdf({ title: 'The Winter Count', pages }) };
+  const bytes = await createPdf({ title: 'The Winter Count', author: 'Coastal Survey Group', pages });
+  return { name: 'winter-count.pdf', bytes: await addTitlePage(bytes) };
 }
 
 export const ARABIC_EPUB: InputFile = {

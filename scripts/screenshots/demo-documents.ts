@@ -2,9 +2,10 @@ import { createEpub } from '../../test/fixtures/epub-fixture';
 import { createPdf } from '../../test/fixtures/pdf-fixture';
 import type { InputFile } from '../browser/app-driver';
 import { createDemoParagraphs } from './demo-prose';
+import { addTitlePage } from './pdf-title-page';
 
 const CHAPTER_SENTENCE_COUNTS = [3, 2, 5, 4, 6, 3, 5, 4, 2, 6, 4, 3];
-const PAGE_SENTENCE_COUNTS = [4, 3, 5, 4];
+const PAGE_SENTENCE_COUNTS = [6, 5, 7, 4, 6, 5, 7, 5];
 
 function createChapter(heading: string, seed: number): { heading: string; paragraphs: string[] } {
   return { heading, paragraphs: createDemoParagraphs(seed, CHAPTER_SENTENCE_COUNTS) };
@@ -37,7 +38,7 @@ export const HEDGEROW_EPUB = createDemoEpub('Hedgerows', 'Valley Naturalists', [
   'Keeping a Notebook',
 ]);
 
-/** A 12-page PDF with an outline, a running header and page numbers. */
+/** A PDF with a title page, an outline, and 12 pages with a running header and page numbers. */
 export async function createSurveyPdf(): Promise<InputFile> {
   const headings = ['Introduction', 'Methods', 'Results', 'Discussion'];
   const pagesPerSection = 3;
@@ -55,5 +56,5 @@ export async function createSurveyPdf(): Promise<InputFile> {
     runningHeader: 'Wading Birds of the Estuary',
     hasPageNumbers: true,
   });
-  return { name: 'wading-birds.pdf', bytes };
+  return { name: 'wading-birds.pdf', bytes: await addTitlePage(bytes) };
 }

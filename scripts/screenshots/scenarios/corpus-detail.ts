@@ -79,7 +79,7 @@ export const CORPUS_DETAIL_SCENARIOS: Scenario[] = [
       await createCorpus(app, 'Field Notes');
       await stallPdfEngine(app, 1);
       await app.chooseFiles('Import', [MARSH_EPUB, HEDGEROW_EPUB, await createSurveyPdf()]);
-      await app.waitForText('Reading page 8 of 12');
+      await app.waitForText('Reading page 8 of 13');
       await capture('import-reading');
       await app.page.reload();
       await app.waitForText('Reading this file was interrupted.');

@@ -111,22 +111,4 @@ export const EXPORT_SCENARIOS: Scenario[] = [
       await capture('changes-none');
     },
   },
-  {
-    name: 'signing-key',
-    async run(app, capture) {
-      await app.press('Settings');
-      await app.getControl('Share public key').waitFor();
-      await app.press('Generate new key');
-      await capture('signing-key-confirmation');
-      await app.press('Generate key');
-      await app.waitForText('Earlier keys');
-      await capture('signing-key-generated', { isMainScreen: true });
-      await app.goBack();
-
-      await app.page.evaluate(() => localStorage.removeItem('signing-key'));
-      await app.press('Settings');
-      await app.waitForText('Your private key is missing');
-      await capture('signing-key-missing');
-    },
-  },
 ];

@@ -67,7 +67,7 @@ export const IMPORT_SCENARIOS: Scenario[] = [
         await createScannedPdf(),
         await createSurveyPdf(),
       ]);
-      await app.waitForText('Reading page 8 of 12');
+      await app.waitForText('Reading page 8 of 13');
       await capture('import-progress', { isMainScreen: true });
       await app.getControl('Dismiss').click({ position: { x: 20, y: 20 } });
       await capture('import-stop-confirmation');
