@@ -9,3 +9,8 @@ export function decodeBase64(base64: string): Uint8Array {
   for (let index = 0; index < binary.length; index += 1) bytes[index] = binary.charCodeAt(index);
   return bytes;
 }
+
+/** Typed arrays use the processor's byte order, which is little-endian on every iOS and Android device. */
+export function encodeFloat32Base64(values: Float32Array): string {
+  return encodeBase64(new Uint8Array(values.buffer, values.byteOffset, values.byteLength));
+}

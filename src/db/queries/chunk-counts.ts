@@ -25,3 +25,21 @@ export function countCorpusChunks(database: Database, corpusId: string): ChunkCo
   }
   return counts;
 }
+
+/** Maps the id of each of the corpus's sources that has chunks to its counts. */
+export function countChunksBySource(database: Database, corpusId: string): Map<string, ChunkCounts> {
+  const rows = database
+    .select({ sourceId: chunks.sourceId, status: chunks.status, chunkCount: count() })
+    .from(chunks)
+    .where(eq(chunks.corpusId, corpusId))
+    .groupBy(chunks.status, chunks.sourceId)
+    .all();
+  const countsBySource = new Map<string, ChunkCounts>();
+  for (const { sourceId, status, chunkCount } of rows) {
+    const counts = countsBySource.get(sourceId) ?? { ...EMPTY_CHUNK_COUNTS };
+    counts[status] = chunkCount;
+    counts.total += chunkCount;
+    countsBySource.set(sourceId, counts);
+  }
+  return countsBySource;
+}

@@ -14,7 +14,7 @@ export interface SectionWithTotals extends WeightedSection, Pick<Section, 'sourc
 }
 
 export type ChunkIdentity = Pick<Chunk, 'rowId' | 'ordinal' | 'contentHash'>;
-export type ChunkContent = Pick<
+export type ExportedChunkRow = Pick<
   Chunk,
   'id' | 'ordinal' | 'locator' | 'contentHash' | 'embeddingModel' | 'embedding' | 'text'
 >;
@@ -65,7 +65,7 @@ export function prepareChunkIdentityQuery(database: Database): ChunkPageQuery<Ch
   return (sectionId, afterOrdinal) => query.all({ sectionId, afterOrdinal });
 }
 
-export function prepareChunkContentQuery(database: Database): ChunkPageQuery<ChunkContent> {
+export function prepareChunkContentQuery(database: Database): ChunkPageQuery<ExportedChunkRow> {
   const { id, ordinal, locator, contentHash, embeddingModel, embedding, text } = chunks;
   const query = database
     .select({ id, ordinal, locator, contentHash, embeddingModel, embedding, text })

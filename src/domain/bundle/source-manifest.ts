@@ -35,7 +35,7 @@ export function getChunkHash(snapshot: SourceSnapshot, chunkIndex: number): stri
   return snapshot.chunkHashes.slice(chunkIndex * HASH_PREFIX_LENGTH, (chunkIndex + 1) * HASH_PREFIX_LENGTH);
 }
 
-export function getChunkRange(manifest: SourceManifest, chunkIndex: number): ByteRange {
+export function getChunkByteRange(manifest: SourceManifest, chunkIndex: number): ByteRange {
   let { byteOffset } = manifest;
   for (let index = 0; index < chunkIndex; index += 1) byteOffset += manifest.chunkByteCounts[index] + 1;
   return { byteOffset, byteCount: manifest.chunkByteCounts[chunkIndex] };

@@ -1,4 +1,5 @@
 import { formatPageLocator } from '../text/locator';
+import { sumWordCounts } from '../text/word-count';
 import type { ParagraphRow } from './paragraph-row';
 
 /** The paragraph rows of one chunk, both ends inclusive. */
@@ -24,10 +25,6 @@ const PARAGRAPH_SEPARATOR = '\n\n';
 
 export function getSpanRows<Row>(rows: readonly Row[], span: ChunkSpan): Row[] {
   return rows.slice(span.firstParagraphOrdinal, span.lastParagraphOrdinal + 1);
-}
-
-export function sumWordCounts(items: readonly { wordCount: number }[]): number {
-  return items.reduce((sum, item) => sum + item.wordCount, 0);
 }
 
 /** A footnote follows the paragraph that it interrupted, so the last row does not always end on the last page. */

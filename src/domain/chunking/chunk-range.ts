@@ -1,4 +1,5 @@
 import { type } from 'arktype';
+import { AppError } from '../errors/app-error';
 
 export const LOWEST_CHUNK_WORD_COUNT = 20;
 export const HIGHEST_CHUNK_WORD_COUNT = 2000;
@@ -16,6 +17,13 @@ export const chunkRangeSchema = type({
 );
 
 export type ChunkRange = typeof chunkRangeSchema.infer;
+
+/** Returns only the two bounds of `range`, or throws `invalid-input`. */
+export function parseChunkRange({ chunkMinWords, chunkMaxWords }: ChunkRange): ChunkRange {
+  const range = chunkRangeSchema({ chunkMinWords, chunkMaxWords });
+  if (range instanceof type.errors) throw new AppError('invalid-input', range.summary);
+  return range;
+}
 
 export type ChunkSize = 'short' | 'in-range' | 'long';
 

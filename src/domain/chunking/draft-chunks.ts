@@ -1,10 +1,5 @@
-import {
-  getChunkLocator,
-  getSpanRows,
-  sumWordCounts,
-  type ContentRow,
-  type CuratedSpan,
-} from './chunk-content';
+import { sumWordCounts } from '../text/word-count';
+import { getChunkLocator, getSpanRows, type ContentRow, type CuratedSpan } from './chunk-content';
 import { getChunkSize, type ChunkRange, type ChunkSize } from './chunk-range';
 
 type ChunkStatus = 'pending' | 'embedded' | 'stale';

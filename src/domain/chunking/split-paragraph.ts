@@ -1,5 +1,5 @@
 import { findSentenceRanges, type TextRange } from '../text/sentences';
-import { countWords } from '../text/word-count';
+import { countWords, sumWordCounts } from '../text/word-count';
 
 export interface ParagraphPart extends TextRange {
   wordCount: number;
@@ -40,7 +40,7 @@ export function splitParagraph(text: string, maxWordCount: number): ParagraphPar
 
   // Filling every part gives the fewest parts but a short last one. The second pass evens them out.
   let remainingPartCount = groupSentences(sentences, isWithinMaximum).length;
-  let remainingWordCount = sentences.reduce((sum, sentence) => sum + sentence.wordCount, 0);
+  let remainingWordCount = sumWordCounts(sentences);
   return groupSentences(
     sentences,
     (part, sentence) =>

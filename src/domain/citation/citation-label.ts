@@ -43,10 +43,10 @@ export function findLabelClash(label: string | null, otherLabels: readonly strin
 
 /** Returns "Author (Year), Title", with the first letter suffix that avoids every one of `existingLabels`. */
 export function createUniqueLabel(fields: LabelFields, existingLabels: readonly string[]): string {
-  const takenLabels = new Set(existingLabels.map(foldCase));
+  const usedLabels = new Set(existingLabels.map(foldCase));
   for (let clashCount = 0; ; clashCount++) {
     const label = formatLabel(fields, getSuffix(clashCount));
-    if (!takenLabels.has(foldCase(label))) return label;
+    if (!usedLabels.has(foldCase(label))) return label;
   }
 }
 
@@ -54,7 +54,7 @@ export function createUniqueLabel(fields: LabelFields, existingLabels: readonly 
  * Returns the generated label of a source whose fields change to `fields`. While they give the same text, the
  * source keeps its suffix, even if the source that it clashed with is gone.
  */
-export function getFollowingLabel(
+export function getGeneratedLabel(
   source: LabelFields & { citationLabel: string; isLabelEdited: boolean },
   fields: LabelFields,
   otherLabels: readonly string[],

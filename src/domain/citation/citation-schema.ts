@@ -1,20 +1,17 @@
 import { type } from 'arktype';
 import { cleanLine } from '../text/clean-text';
+import { createOptionalLineSchema, createTitleSchema } from '../text/line-schemas';
 
 export const MAX_CITATION_FIELD_LENGTH = 1000;
 
-const line = type('string').pipe((text) => cleanLine(text));
-const boundedLine = line.narrow(
-  (text, context) =>
-    text.length <= MAX_CITATION_FIELD_LENGTH || context.reject({ message: 'Use at most 1,000 characters.' }),
-);
-const optionalLine = boundedLine.pipe((text) => (text === '' ? null : text));
+const optionalLine = createOptionalLineSchema(MAX_CITATION_FIELD_LENGTH);
 
 /** Converts the text of the citation form to stored values. Its messages are shown beside the fields. */
 export const citationSchema = type({
-  title: boundedLine.narrow((text, context) => text !== '' || context.reject({ message: 'Enter a title.' })),
+  title: createTitleSchema(MAX_CITATION_FIELD_LENGTH),
   authors: optionalLine,
-  year: line
+  year: type('string')
+    .pipe((text) => cleanLine(text))
     .narrow(
       (text, context) =>
         /^([1-9]\d{0,3})?$/.test(text) || context.reject({ message: 'Enter a year such as 1859.' }),

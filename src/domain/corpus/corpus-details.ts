@@ -1,25 +1,14 @@
-import { type, type Out, type Type } from 'arktype';
+import { type } from 'arktype';
 import { AppError } from '../errors/app-error';
-import { cleanLine } from '../text/clean-text';
+import { createOptionalLineSchema, createTitleSchema } from '../text/line-schemas';
 
 const MAX_TITLE_LENGTH = 120;
 const MAX_DESCRIPTION_LENGTH = 500;
 
-function createLineSchema(maxLength: number): Type<(text: string) => Out<string>> {
-  return type('string')
-    .pipe((text) => cleanLine(text))
-    .narrow(
-      (text, context) =>
-        [...text].length <= maxLength || context.reject({ message: `Use at most ${maxLength} characters.` }),
-    );
-}
-
 /** Converts the text of the corpus form to stored values. Its messages are shown beside the fields. */
 export const corpusDetailsSchema = type({
-  title: createLineSchema(MAX_TITLE_LENGTH).narrow(
-    (text, context) => text !== '' || context.reject({ message: 'Enter a title.' }),
-  ),
-  description: createLineSchema(MAX_DESCRIPTION_LENGTH).pipe((text) => (text === '' ? null : text)),
+  title: createTitleSchema(MAX_TITLE_LENGTH),
+  description: createOptionalLineSchema(MAX_DESCRIPTION_LENGTH),
 });
 
 export interface CorpusDetailsInput {

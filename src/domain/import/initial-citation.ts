@@ -11,12 +11,12 @@ export interface InitialCitation extends DocumentMetadata {
   citationLabel: string;
 }
 
-function fitField(text: string | null | undefined): string | null {
+function truncateField(text: string | null | undefined): string | null {
   // The second cleanLine removes half of a surrogate pair that the cut can leave.
   return cleanLine(cleanLine(text ?? '').slice(0, MAX_CITATION_FIELD_LENGTH)) || null;
 }
 
-function fitYear(year: number | null | undefined): number | null {
+function getValidYear(year: number | null | undefined): number | null {
   const parsedYear = citationSchema.get('year')(String(year));
   return typeof parsedYear === 'number' ? parsedYear : null;
 }
@@ -28,10 +28,13 @@ export function createInitialCitation(
   existingLabels: readonly string[],
 ): InitialCitation {
   const fields = {
-    title: fitField(metadata?.title) ?? fitField(fileName.replace(DOCUMENT_EXTENSION, '')) ?? FALLBACK_TITLE,
-    authors: fitField(metadata?.authors),
-    year: fitYear(metadata?.year),
-    publisher: fitField(metadata?.publisher),
+    title:
+      truncateField(metadata?.title) ??
+      truncateField(fileName.replace(DOCUMENT_EXTENSION, '')) ??
+      FALLBACK_TITLE,
+    authors: truncateField(metadata?.authors),
+    year: getValidYear(metadata?.year),
+    publisher: truncateField(metadata?.publisher),
   };
   return { ...fields, citationLabel: createUniqueLabel(fields, existingLabels) };
 }

@@ -1,4 +1,5 @@
 import type { TokenizedText } from '../embedding/embedder';
+import { countTerms } from '../embedding/term-encoder';
 import { findSentenceRanges } from '../text/sentences';
 
 /** Returns the sentences of a chunk's text, with whitespace as in the text. None spans two paragraphs. */
@@ -18,8 +19,7 @@ export function scoreTermOverlap(
   const matchedTerms = sentences.map(({ terms }) => [
     ...new Set(terms.filter((term) => queryTerms.has(term))),
   ]);
-  const sentenceCounts = new Map<string, number>();
-  for (const term of matchedTerms.flat()) sentenceCounts.set(term, (sentenceCounts.get(term) ?? 0) + 1);
+  const sentenceCounts = countTerms(matchedTerms.flat());
   const getTermWeight = (term: string): number =>
     Math.log(1 + sentences.length / (sentenceCounts.get(term) ?? 1));
   return matchedTerms.map((terms) => terms.reduce((sum, term) => sum + getTermWeight(term), 0));

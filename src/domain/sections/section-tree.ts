@@ -1,3 +1,4 @@
+import { foldFilterText } from '../text/filter-text';
 import type { TreeNode } from './section-keys';
 
 export interface TreeRow {
@@ -6,14 +7,6 @@ export interface TreeRow {
   depth: number;
   /** Null for a section without children, and for every row of a filtered tree. */
   isExpanded: boolean | null;
-}
-
-/** Lowercases `text` and drops its accents, so that a filter typed without them matches. */
-function foldText(text: string): string {
-  return text
-    .normalize('NFD')
-    .replace(/[\u0300-\u036f]/g, '')
-    .toLowerCase();
 }
 
 /** Returns the indexes of the sections that have children. */
@@ -36,10 +29,10 @@ export function getTreeRows(
   collapsedIndexes: ReadonlySet<number>,
   filter: string,
 ): TreeRow[] {
-  const foldedFilter = foldText(filter.trim());
+  const foldedFilter = foldFilterText(filter.trim());
   if (foldedFilter !== '') {
     return sections.flatMap(({ heading }, index) =>
-      foldText(heading).includes(foldedFilter) ? { index, depth: 0, isExpanded: null } : [],
+      foldFilterText(heading).includes(foldedFilter) ? { index, depth: 0, isExpanded: null } : [],
     );
   }
 

@@ -3,7 +3,7 @@ export function formatPageLocator(firstLabel: string, lastLabel: string): string
   return firstLabel === lastLabel ? `p. ${firstLabel}` : `p. ${firstLabel}–${lastLabel}`;
 }
 
-/** False for a locator that is only a chapter's title. */
+/** False for a locator that starts with the title of a chapter or a part, and so repeats a heading. */
 export function isNumberedLocator(locator: string): boolean {
   return /^(p|ch)\. /.test(locator);
 }

@@ -31,3 +31,7 @@ export function countWords(text: string): number {
   });
   return countSpaceSeparatedWords(spacedText) + Math.ceil(cjkLetterCount / CJK_LETTERS_PER_WORD);
 }
+
+export function sumWordCounts(items: readonly { wordCount: number }[]): number {
+  return items.reduce((sum, item) => sum + item.wordCount, 0);
+}

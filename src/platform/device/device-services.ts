@@ -23,13 +23,13 @@ import {
   deviceSecretStore,
 } from './device-system-services';
 import { openLocalFile } from './local-files';
-import { deleteLeftoverCopies } from './temporary-copies';
+import { deleteOrphanedCopies } from './temporary-copies';
 import { createWebViewBridge } from './webview-bridge';
 
 /** Loads neither the model nor PDFium; each loads on first use. */
 export async function createDeviceServices(): Promise<Services> {
   const launchUrl = await Linking.getInitialURL();
-  deleteLeftoverCopies(launchUrl);
+  deleteOrphanedCopies(launchUrl);
   const webViewBridge = createWebViewBridge();
   const engineConnection = createFrameConnection({
     readEngineHtml: () => readAssetText('engineHtml'),

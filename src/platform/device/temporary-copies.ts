@@ -6,7 +6,7 @@ function getCopyDirectory(): Directory {
   return new Directory(Paths.cache, 'copies');
 }
 
-/** Returns the location for a copy, which `deleteLeftoverCopies` covers. */
+/** Returns the location for a copy, which `deleteOrphanedCopies` covers. */
 export function prepareCopyFile(name: string): File {
   createDirectory(getCopyDirectory());
   return new File(resolveUri(getCopyDirectory(), name));
@@ -23,7 +23,7 @@ function listInboxDirectories(): Directory[] {
 }
 
 /** Deletes the copies that a killed process did not release, except the file at `launchUrl`. */
-export function deleteLeftoverCopies(launchUrl: string | null): void {
+export function deleteOrphanedCopies(launchUrl: string | null): void {
   // Names are compared, because iOS spells the same directory with and without "/private".
   const launchFileName = launchUrl?.startsWith('file://') ? Paths.basename(launchUrl) : null;
   try {
@@ -32,6 +32,6 @@ export function deleteLeftoverCopies(launchUrl: string | null): void {
       if (entry.name !== launchFileName) entry.delete();
     }
   } catch {
-    // A leftover must not keep the library from opening. The next startup tries again.
+    // An orphaned copy must not keep the library from opening. The next startup tries again.
   }
 }

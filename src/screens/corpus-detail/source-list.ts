@@ -1,3 +1,4 @@
+import { foldFilterText } from '../../domain/text/filter-text';
 import { formatNumber } from '../../ui/format';
 import type { Tone } from '../../ui/theme/colors';
 import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
@@ -45,17 +46,13 @@ export function getStatusBadge({ status, chunkCounts }: SourceOverview): { label
   return { label: 'Pending', tone: 'neutral' };
 }
 
-function foldText(text: string): string {
-  return text.normalize('NFD').replace(/\p{M}/gu, '').toLowerCase();
-}
-
 /** Keeps the sources whose citation, file name or status contains every word of `filterText`. */
 export function filterSources(sources: readonly SourceOverview[], filterText: string): SourceOverview[] {
-  const words = foldText(filterText).split(/\s+/).filter(Boolean);
+  const words = foldFilterText(filterText).split(/\s+/).filter(Boolean);
   if (words.length === 0) return [...sources];
   return sources.filter((source) => {
     const { title, authors, year, citationLabel, fileName } = source;
-    const text = foldText(
+    const text = foldFilterText(
       [title, authors, year, citationLabel, fileName, getStatusBadge(source).label].join(' '),
     );
     return words.every((word) => text.includes(word));

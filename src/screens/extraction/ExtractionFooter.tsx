@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { sumWordCounts } from '../../domain/chunking/chunk-content';
 import { getErrorMessage } from '../../domain/errors/error-messages';
+import { sumWordCounts } from '../../domain/text/word-count';
 import { Button } from '../../ui/Button';
 import { formatCount, formatNumber } from '../../ui/format';
 import { Notice } from '../../ui/Notice';

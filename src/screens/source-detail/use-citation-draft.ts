@@ -2,7 +2,7 @@ import { type } from 'arktype';
 import { useState } from 'react';
 import { Keyboard } from 'react-native';
 import type { Source } from '../../db/schema/sources';
-import { findLabelClash, getFollowingLabel } from '../../domain/citation/citation-label';
+import { findLabelClash, getGeneratedLabel } from '../../domain/citation/citation-label';
 import { citationSchema, type CitationForm } from '../../domain/citation/citation-schema';
 import { getErrorMessage } from '../../domain/errors/error-messages';
 import { useToast } from '../../ui/overlay/ToastProvider';
@@ -63,7 +63,7 @@ export function useCitationDraft({ source, otherLabels }: SourceOverview): Citat
 
   return {
     values,
-    generatedLabel: getFollowingLabel(source, fields instanceof type.errors ? source : fields, otherLabels),
+    generatedLabel: getGeneratedLabel(source, fields instanceof type.errors ? source : fields, otherLabels),
     errors: validateForm(form, otherLabels),
     hasChanges: JSON.stringify(values) !== JSON.stringify(storedValues),
     updateValues: (changes) => setTypedValues((current) => ({ ...(current ?? storedValues), ...changes })),

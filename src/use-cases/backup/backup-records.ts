@@ -12,7 +12,7 @@ import type {
   BackupSource,
   ContentRecord,
 } from '../../domain/backup/backup-schema';
-import { encodeBase64 } from '../../domain/base64';
+import { encodeFloat32Base64 } from '../../domain/base64';
 
 // Rows become records here. A record omits the columns that its position implies or that a restore derives.
 
@@ -94,7 +94,7 @@ export function* iterateContentRecords(database: Database, sourceId: string): Ge
       yield {
         type: 'chunk',
         ...omitFields(chunk, 'rowId', 'sectionId', 'sourceId', 'corpusId', 'contentHash'),
-        embedding: chunk.embedding && encodeBase64(new Uint8Array(chunk.embedding.buffer)),
+        embedding: chunk.embedding && encodeFloat32Base64(chunk.embedding),
       };
     }
   }

@@ -4,7 +4,7 @@ import { markCorpusEdited } from '../../db/queries/change-tracking';
 import { getSource } from '../../db/queries/records';
 import { listOtherLabels, updateSourceRow } from '../../db/queries/source-rows';
 import type { Source } from '../../db/schema/sources';
-import { findLabelClash, getFollowingLabel } from '../../domain/citation/citation-label';
+import { findLabelClash, getGeneratedLabel } from '../../domain/citation/citation-label';
 import { citationSchema, type CitationForm } from '../../domain/citation/citation-schema';
 import { AppError } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
@@ -22,7 +22,7 @@ export function updateCitation({ database }: AppContext, sourceId: string, form:
     if (clash) throw clash;
     updateSourceRow(database, sourceId, {
       ...fields,
-      citationLabel: customLabel ?? getFollowingLabel(source, fields, otherLabels),
+      citationLabel: customLabel ?? getGeneratedLabel(source, fields, otherLabels),
       isLabelEdited: customLabel !== null,
     });
     markCorpusEdited(database, source.corpusId);

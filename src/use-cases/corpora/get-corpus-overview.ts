@@ -1,7 +1,11 @@
-import { countCorpusChunks, EMPTY_CHUNK_COUNTS, type ChunkCounts } from '../../db/queries/chunk-counts';
+import {
+  countChunksBySource,
+  countCorpusChunks,
+  EMPTY_CHUNK_COUNTS,
+  type ChunkCounts,
+} from '../../db/queries/chunk-counts';
 import { getCorpus } from '../../db/queries/records';
 import { listSources } from '../../db/queries/source-rows';
-import { countChunksBySource } from '../../db/queries/source-totals';
 import type { Corpus } from '../../db/schema/corpora';
 import type { Source } from '../../db/schema/sources';
 import type { AppContext } from '../app-context';

@@ -1,8 +1,6 @@
-import { listSources } from '../../db/queries/source-rows';
-import { listSectionWordCounts } from '../../db/queries/source-totals';
 import type { Source } from '../../db/schema/sources';
-import { getEffectiveWeights } from '../../domain/weights/weights';
 import type { AppContext } from '../app-context';
+import { createExportPlan } from '../export/export-plan';
 
 export interface SourceShare {
   source: Source;
@@ -14,20 +12,15 @@ export interface SourceShare {
 
 /** Returns the share of each source that contributes to an export, by descending `wordCount`. */
 export function listSourceShares({ database }: AppContext, corpusId: string): SourceShare[] {
-  const sections = listSectionWordCounts(database, corpusId);
-  const weights = getEffectiveWeights(sections);
+  const { allSources, sections } = createExportPlan(database, corpusId);
   const shares = new Map(
-    listSources(database, corpusId).map((source) => [
-      source.id,
-      { source, wordCount: 0, weightedWordCount: 0 },
-    ]),
+    allSources.map((source) => [source.id, { source, wordCount: 0, weightedWordCount: 0 }]),
   );
-  for (const { id, sourceId, wordCount } of sections) {
-    const weight = weights.get(id);
+  for (const { sourceId, wordCount, effectiveWeight } of sections) {
     const share = shares.get(sourceId);
-    if (!weight || !share) continue;
+    if (!share) continue;
     share.wordCount += wordCount;
-    share.weightedWordCount += wordCount * weight;
+    share.weightedWordCount += wordCount * effectiveWeight;
   }
   return [...shares.values()]
     .filter((share) => share.wordCount > 0)

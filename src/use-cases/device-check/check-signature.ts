@@ -2,7 +2,7 @@ import { decodeBase64 } from '../../domain/base64';
 import type { AppContext } from '../app-context';
 import { assertEqual } from './assert-check';
 
-// A throwaway key under its own name, so the curator's signing key is never read or replaced.
+// A temporary key under its own name, so the curator's signing key is never read or replaced.
 const SECRET_NAME = 'device-check-key';
 
 // RFC 8032, section 7.1, test 2.

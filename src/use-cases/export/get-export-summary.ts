@@ -1,6 +1,8 @@
 import { findPreviousExport } from '../../db/queries/export-rows';
 import { EMBEDDING_BASE64_LENGTH } from '../../domain/bundle/bundle-schema';
+import { sumWordCounts } from '../../domain/text/word-count';
 import type { AppContext } from '../app-context';
+import { hasSavedExtraction } from '../sources/source-status';
 import { createExportPlan, findExportBlocker, type ExportBlocker } from './export-plan';
 
 // The estimate reads no text. English prose averages about six bytes a word with its space.
@@ -25,7 +27,7 @@ export interface ExportSummary {
 export function getExportSummary({ database }: AppContext, corpusId: string): ExportSummary {
   const plan = createExportPlan(database, corpusId);
   const { corpus, chunkCount } = plan;
-  const wordCount = plan.sections.reduce((sum, section) => sum + section.wordCount, 0);
+  const wordCount = sumWordCounts(plan.sections);
   return {
     corpusTitle: corpus.title,
     nextVersion: corpus.nextVersion,
@@ -33,8 +35,7 @@ export function getExportSummary({ database }: AppContext, corpusId: string): Ex
     sourceCount: plan.sources.length,
     chunkCount,
     leftOutChunkCount: plan.allChunkCounts.total - chunkCount,
-    unextractedSourceCount: plan.allSources.filter(({ status }) => !['chunked', 'embedded'].includes(status))
-      .length,
+    unextractedSourceCount: plan.allSources.filter((source) => !hasSavedExtraction(source)).length,
     estimatedByteCount:
       wordCount * BYTES_PER_WORD + chunkCount * (EMBEDDING_BASE64_LENGTH + CHUNK_METADATA_BYTE_COUNT),
     blocker: findExportBlocker(plan),

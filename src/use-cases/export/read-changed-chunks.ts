@@ -1,6 +1,6 @@
 import { listChunkPassages } from '../../db/queries/export-content';
 import { bundleChunkSchema, type BundleChunk } from '../../domain/bundle/bundle-schema';
-import { getChunkHash, getChunkRange, getHashPrefix } from '../../domain/bundle/source-manifest';
+import { getChunkHash, getChunkByteRange, getHashPrefix } from '../../domain/bundle/source-manifest';
 import type { ChunkChange } from '../../domain/bundle/version-diff';
 import type { AppContext } from '../app-context';
 import type { DraftVersion, ExportedVersion, VersionDiff } from './load-version-diff';
@@ -54,7 +54,7 @@ async function readFromBundle(
 
   const changedChunks: ChangedChunk[] = [];
   for (const change of changes) {
-    const { byteOffset, byteCount } = getChunkRange(manifest, change.chunkIndex);
+    const { byteOffset, byteCount } = getChunkByteRange(manifest, change.chunkIndex);
     const passage = parsePassage(await file.readRange(byteOffset, byteCount));
     const hash = passage && getHashPrefix(crypto.computeSha256(passage.text));
     changedChunks.push({

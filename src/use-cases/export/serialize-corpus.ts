@@ -1,5 +1,5 @@
-import { prepareChunkContentQuery, type ChunkContent } from '../../db/queries/export-content';
-import { encodeBase64 } from '../../domain/base64';
+import { prepareChunkContentQuery, type ExportedChunkRow } from '../../db/queries/export-content';
+import { encodeFloat32Base64 } from '../../domain/base64';
 import {
   bundleChunkSchema,
   EMBEDDING_BASE64_LENGTH,
@@ -26,18 +26,17 @@ export interface SerializationJob {
   onChunk: (completedCount: number) => void;
 }
 
-function toBundleChunk(row: ChunkContent, section: ExportedSection, embedding: string): BundleChunk {
+function toBundleChunk(row: ExportedChunkRow, section: ExportedSection, embedding: string): BundleChunk {
   const { sourceId, heading, effectiveWeight: weight } = section;
   return { id: row.id, sourceId, locator: row.locator, heading, text: row.text, weight, embedding };
 }
 
-function encodeEmbedding({ id, embedding, embeddingModel }: ChunkContent, modelName: string): string {
+function encodeEmbedding({ id, embedding, embeddingModel }: ExportedChunkRow, modelName: string): string {
   if (embedding === null || embeddingModel !== modelName) {
     const message = `Chunk "${id}" has embeddingModel "${embeddingModel}", expected "${modelName}"`;
     throw new AppError('export-unembedded-chunks', message);
   }
-  // Typed arrays use the processor's byte order, which is little-endian on every iOS and Android device.
-  return encodeBase64(new Uint8Array(embedding.buffer, embedding.byteOffset, embedding.byteLength));
+  return encodeFloat32Base64(embedding);
 }
 
 /** Returns the exact size of the unsigned bundle, so that its buffer is allocated once. */

@@ -1,7 +1,5 @@
-import { type } from 'arktype';
 import { getPreferences, updatePreferences } from '../../db/queries/preferences';
-import { chunkRangeSchema, type ChunkRange } from '../../domain/chunking/chunk-range';
-import { AppError } from '../../domain/errors/app-error';
+import { parseChunkRange, type ChunkRange } from '../../domain/chunking/chunk-range';
 import type { AppContext } from '../app-context';
 
 /** Returns the range that new corpora start with. */
@@ -11,7 +9,5 @@ export function getDefaultChunkRange({ database }: AppContext): ChunkRange {
 }
 
 export function setDefaultChunkRange({ database }: AppContext, range: ChunkRange): void {
-  const validRange = chunkRangeSchema(range);
-  if (validRange instanceof type.errors) throw new AppError('invalid-input', validRange.summary);
-  updatePreferences(database, validRange);
+  updatePreferences(database, parseChunkRange(range));
 }
