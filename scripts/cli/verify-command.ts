@@ -11,7 +11,7 @@ export async function runVerifyCommand(context: AppContext, args: string[]): Pro
   const { positionals } = parseArgs({ args, allowPositionals: true });
   if (positionals.length !== 1) throw new UsageError('verify takes exactly one FILE.corpus');
   try {
-    const file = await openExternalFile(resolveArgumentPath(positionals[0]));
+    const file = openExternalFile(resolveArgumentPath(positionals[0]));
     const { corpus, sources, chunkCount, fingerprint } = await openBundle(context, file);
     const { title, version } = corpus;
     console.log(JSON.stringify({ title, version, sourceCount: sources.length, chunkCount, fingerprint }));

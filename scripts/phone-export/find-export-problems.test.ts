@@ -11,14 +11,14 @@ describe('findExportProblems', () => {
     expect(findExportProblems(VALID_EXPORT)).toEqual([]);
   });
 
-  it.each<[Partial<PlatformExport>, string]>([
-    [{ bundle: Buffer.from('var __DEV__') }, 'The bundle is not Hermes bytecode'],
-    [{ modulePaths: [] }, 'The source map does not list /index.ts'],
-    [{ assetPaths: REQUIRED_ASSET_PATHS.slice(1) }, 'assets/model/encoder.onnx is missing'],
-    [{ modulePaths: ['/index.ts', '/dev/index.ts'] }, '/dev/index.ts is for development only'],
-    [{ modulePaths: ['/index.ts', '/src/app/a.test.tsx'] }, '/src/app/a.test.tsx is for development only'],
-    [{ assetPaths: [...REQUIRED_ASSET_PATHS, 'test/a.png'] }, 'test/a.png is for development only'],
-  ])('reports problem %#', (changes, expectedProblem) => {
+  it.each<[string, Partial<PlatformExport>]>([
+    ['The bundle is not Hermes bytecode', { bundle: Buffer.from('var __DEV__') }],
+    ['The source map does not list /index.ts', { modulePaths: [] }],
+    ['assets/model/encoder.onnx is missing', { assetPaths: REQUIRED_ASSET_PATHS.slice(1) }],
+    ['/dev/index.ts is for development only', { modulePaths: ['/index.ts', '/dev/index.ts'] }],
+    ['/src/app/a.test.tsx is for development only', { modulePaths: ['/index.ts', '/src/app/a.test.tsx'] }],
+    ['test/a.png is for development only', { assetPaths: [...REQUIRED_ASSET_PATHS, 'test/a.png'] }],
+  ])('reports "%s"', (expectedProblem, changes) => {
     expect(findExportProblems({ ...VALID_EXPORT, ...changes })).toEqual([expectedProblem]);
   });
 });

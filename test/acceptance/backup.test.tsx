@@ -51,8 +51,8 @@ async function exportThroughScreen(phone: TestContext): Promise<{ corpus: object
   return JSON.parse(strFromU8(phone.shareSheet.sharedFiles[0].bytes));
 }
 
-/** Holds a job at its free space check until the returned function is called. */
-function holdFreeSpaceCheck(phone: TestContext): () => Promise<void> {
+/** Suspends a job at its free space check until the returned function is called. */
+function suspendFreeSpaceCheck(phone: TestContext): () => Promise<void> {
   let resolveCall = (_byteCount: number): void => {};
   jest
     .spyOn(phone.fileStore, 'getFreeByteCount')
@@ -118,7 +118,7 @@ describe('Back up', () => {
 
   it('can be cancelled', async () => {
     await openBackupScreen();
-    const resumeJob = holdFreeSpaceCheck(oldPhone);
+    const resumeJob = suspendFreeSpaceCheck(oldPhone);
     await press('Make backup');
 
     await press('Cancel');
@@ -214,7 +214,7 @@ describe('Restore', () => {
   });
 
   it('can be cancelled', async () => {
-    const resumeJob = holdFreeSpaceCheck(newPhone);
+    const resumeJob = suspendFreeSpaceCheck(newPhone);
     await restoreThroughScreen(newPhone, await createBackupBytes(oldPhone, corpusId));
 
     await press('Cancel');

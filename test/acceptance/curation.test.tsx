@@ -29,7 +29,7 @@ function listChunks(): Chunk[] {
   return context.database.select().from(chunks).orderBy(chunks.ordinal).all();
 }
 
-it('4. unchecked chapters get no chunks', async () => {
+it('check 4: unchecked chapters get no chunks', async () => {
   const chapters = Array.from({ length: 12 }, (_, index) => ({
     heading: `Chapter ${index + 1}`,
     paragraphs: [createProse(150, index + 1)],
@@ -46,7 +46,7 @@ it('4. unchecked chapters get no chunks', async () => {
   ]);
 });
 
-it('5. paragraphs of 100, 150, 200 and 90 words make chunks of 250 and 290 that end at paragraph ends', async () => {
+it('check 5: paragraphs of 100, 150, 200 and 90 words make chunks of 250 and 290 that end at paragraph ends', async () => {
   const wordCounts = [100, 150, 200, 90];
   const [first, second, third, fourth] = createParagraphs(wordCounts).map((paragraph) => paragraph.text);
   await openExtraction(createSingleChapterEpub(wordCounts));
@@ -59,7 +59,7 @@ it('5. paragraphs of 100, 150, 200 and 90 words make chunks of 250 and 290 that 
   ]);
 });
 
-it('6. a 900-word paragraph is split at sentence ends into chunks of at most 400 words', async () => {
+it('check 6: a 900-word paragraph is split at sentence ends into chunks of at most 400 words', async () => {
   await openExtraction(createSingleChapterEpub([900]));
 
   await pressSave();
@@ -68,7 +68,7 @@ it('6. a 900-word paragraph is split at sentence ends into chunks of at most 400
   expect(listChunks()).toMatchObject([expectedChunk, expectedChunk, expectedChunk]);
 });
 
-it('7. removing a boundary makes the merged chunk stale and blocks Export until it is embedded', async () => {
+it('check 7: removing a boundary makes the merged chunk stale and blocks Export until it is embedded', async () => {
   const documents = [createSingleChapterEpub([300, 300])];
   const { corpus, sources } = await seedCorpus(context, { documents, stage: 'embedded' });
   await renderApp(context, `/source/${sources[0].id}`);

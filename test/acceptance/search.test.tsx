@@ -4,7 +4,7 @@ import { seedChapters } from '../fixtures/chapter-corpus';
 import { createTestContext } from '../fixtures/seed-corpus';
 import { enterText, press, renderApp } from '../support/render-app';
 
-describe('acceptance check 8: zero weight', () => {
+describe('check 8, zero weight', () => {
   it.each(['Meaning', 'Meaning + words'])(
     'shows no chunk of a section at weight 0 in the mode "%s"',
     async (modeLabel) => {

@@ -1,3 +1,4 @@
+import { indexKeywords } from '../text/keyword-table';
 import type { Attributes } from './xml-tree';
 
 /** How an element separates its text from the text around it. */
@@ -30,11 +31,7 @@ const ELEMENT_NAMES_BY_LAYOUT: Partial<Record<ElementLayout, string>> = {
   omitted: 'rt rp rtc annotation annotation-xml title script style template desc metadata',
 };
 
-const LAYOUTS_BY_ELEMENT_NAME = new Map(
-  Object.entries(ELEMENT_NAMES_BY_LAYOUT).flatMap(([layout, names]) =>
-    names.split(' ').map((name) => [name, layout as ElementLayout] as const),
-  ),
-);
+const LAYOUTS_BY_ELEMENT_NAME = indexKeywords(ELEMENT_NAMES_BY_LAYOUT, ' ');
 
 // Tokens of epub:type, role and class: the EPUB and DPUB-ARIA vocabularies, and the class names of Sphinx,
 // Pandoc, DocBook, SiSU and Project Gutenberg.
@@ -50,11 +47,7 @@ const TOKENS_BY_ROLE: Record<ElementRole, string> = {
   title: 'title subtitle bridgehead heading subhead subheading rubric admonition-title chapter-title',
 };
 
-const ROLES_BY_TOKEN = new Map(
-  Object.entries(TOKENS_BY_ROLE).flatMap(([role, tokens]) =>
-    tokens.split(' ').map((token) => [token, role as ElementRole] as const),
-  ),
-);
+const ROLES_BY_TOKEN = indexKeywords(TOKENS_BY_ROLE, ' ');
 
 export function getElementLayout(name: string): ElementLayout {
   return LAYOUTS_BY_ELEMENT_NAME.get(name) ?? 'inline';

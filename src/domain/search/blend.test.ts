@@ -11,7 +11,7 @@ const CORPUS = {
   totalKeywordCount: 12,
 };
 
-function blend(keywords, cosines = [0, 0, 0]) {
+function blendScores(keywords, cosines = [0, 0, 0]) {
   const blender = new KeywordBlender(CORPUS);
   for (const { rowIds, queryFrequency = 1 } of keywords) blender.addKeyword(rowIds, queryFrequency);
   return [...blender.blendWithCosines(Float32Array.from(cosines))].map((value) => Number(value.toFixed(4)));
@@ -19,23 +19,23 @@ function blend(keywords, cosines = [0, 0, 0]) {
 
 describe('KeywordBlender', () => {
   it('halves the cosines when no keyword matches', () => {
-    expect(blend([], [0.8, 0.4, -0.2])).toEqual([0.4, 0.2, -0.1]);
+    expect(blendScores([], [0.8, 0.4, -0.2])).toEqual([0.4, 0.2, -0.1]);
   });
 
   it('saturates the frequency of a keyword', () => {
-    expect(blend([{ rowIds: [11, 12, 12] }])).toEqual([0.5, 0.6875, 0]);
+    expect(blendScores([{ rowIds: [11, 12, 12] }])).toEqual([0.5, 0.6875, 0]);
   });
 
   it('weights a rare keyword above a common one', () => {
     // idf is ln(8 / 3) for one chunk of three, and ln(1.6) for two.
-    expect(blend([{ rowIds: [11] }, { rowIds: [12, 13] }])).toEqual([0.338, 0.162, 0.162]);
+    expect(blendScores([{ rowIds: [11] }, { rowIds: [12, 13] }])).toEqual([0.338, 0.162, 0.162]);
   });
 
   it('counts a keyword as often as the query repeats it', () => {
-    expect(blend([{ rowIds: [11], queryFrequency: 3 }, { rowIds: [12] }])).toEqual([0.375, 0.125, 0]);
+    expect(blendScores([{ rowIds: [11], queryFrequency: 3 }, { rowIds: [12] }])).toEqual([0.375, 0.125, 0]);
   });
 
   it('ignores a keyword that only another corpus has', () => {
-    expect(blend([{ rowIds: [11] }, { rowIds: [7, 99] }])).toEqual([0.5, 0, 0]);
+    expect(blendScores([{ rowIds: [11] }, { rowIds: [7, 99] }])).toEqual([0.5, 0, 0]);
   });
 });

@@ -2,7 +2,7 @@ import fc from 'fast-check';
 import { rankChunks } from './rank-chunks';
 
 /** Each chunk's rowId is its index. By default all are in one section, in document order. */
-function rank(chunks) {
+function rankTestChunks(chunks) {
   const matrix = {
     rowIds: chunks.map((_, index) => index),
     sectionIds: chunks.map(({ sectionId = 'first' }) => sectionId),
@@ -29,15 +29,19 @@ describe('rankChunks', () => {
     [9, 1.5],
     [27, 1.5],
   ])('scores similarity 0.5 at weight %d as %d', (weight, score) => {
-    expect(rank([{ similarity: 0.5, weight }])).toEqual([{ rowId: 0, similarity: 0.5, weight, score }]);
+    expect(rankTestChunks([{ similarity: 0.5, weight }])).toEqual([
+      { rowId: 0, similarity: 0.5, weight, score },
+    ]);
   });
 
   it('omits a chunk of weight 0', () => {
-    expect(rank([{ similarity: 1, weight: 0 }, { similarity: -0.5 }])).toMatchObject([{ rowId: 1 }]);
+    expect(rankTestChunks([{ similarity: 1, weight: 0 }, { similarity: -0.5 }])).toMatchObject([
+      { rowId: 1 },
+    ]);
   });
 
   it('orders capped scores by their uncapped values', () => {
-    const results = rank([
+    const results = rankTestChunks([
       { similarity: 0.6, weight: 9 },
       { similarity: 0.9, weight: 9 },
     ]);
@@ -49,7 +53,7 @@ describe('rankChunks', () => {
   });
 
   it('orders equal scores by section, then by ordinal', () => {
-    const results = rank([
+    const results = rankTestChunks([
       { similarity: 0.5, sectionId: 'second', ordinal: 0 },
       { similarity: 0.5, sectionId: 'first', ordinal: 1 },
       { similarity: 0.5, sectionId: 'first', ordinal: 0 },
@@ -77,7 +81,7 @@ describe('rankChunks', () => {
           .slice(0, 10)
           .map(({ rowId }) => rowId);
 
-        expect(rank(chunks).map(({ rowId }) => rowId)).toEqual(expectedRowIds);
+        expect(rankTestChunks(chunks).map(({ rowId }) => rowId)).toEqual(expectedRowIds);
       }),
       { seed: 1 },
     );

@@ -1,3 +1,5 @@
+import { indexKeywords } from './keyword-table';
+
 export type NoiseKind = 'contents' | 'index' | 'references' | 'copyright' | 'licence';
 
 // In lowercase and separated by "|". A heading must consist of one of them, apart from its number.
@@ -20,11 +22,7 @@ const HEADINGS_BY_KIND: Record<NoiseKind, string> = {
     |gnu free documentation license|gnu general public license|the gnu general public license|gnu lesser general public license|apache license|mit license`,
 };
 
-const KINDS_BY_HEADING = new Map(
-  Object.entries(HEADINGS_BY_KIND).flatMap(([kind, headings]) =>
-    headings.split('|').map((heading) => [heading.trim(), kind as NoiseKind] as const),
-  ),
-);
+const KINDS_BY_HEADING = indexKeywords(HEADINGS_BY_KIND, '|');
 
 const SECTION_NUMBER =
   /^(?:(?:appendix|annexe?|anhang|apéndice|chapter|приложение) )?(?:\d+|[a-z]|[ivxl]+)(?: \d+)* /;

@@ -10,9 +10,9 @@ function createStartedChannel() {
     listener = frameListener;
     return frame;
   }, appState);
-  const respond = (response: EngineResponse) => listener.onMessage(JSON.stringify(response));
-  respond({ id: STARTUP_REQUEST_ID });
-  return { appState, channel, frame, listener, respond };
+  const sendResponse = (response: EngineResponse) => listener.onMessage(JSON.stringify(response));
+  sendResponse({ id: STARTUP_REQUEST_ID });
+  return { appState, channel, frame, listener, sendResponse };
 }
 
 beforeEach(() => jest.useFakeTimers());
@@ -20,14 +20,14 @@ afterEach(() => jest.useRealTimers());
 
 describe('EngineChannel', () => {
   it('matches responses to requests by id', async () => {
-    const { channel, respond } = createStartedChannel();
+    const { channel, sendResponse } = createStartedChannel();
     const results = Promise.all([
       channel.callMethod('readPages', 1, 1),
       channel.callMethod('readPages', 2, 1),
     ]);
 
-    respond({ id: 2, result: 'second' });
-    respond({ id: 1, result: 'first' });
+    sendResponse({ id: 2, result: 'second' });
+    sendResponse({ id: 1, result: 'first' });
 
     expect(await results).toEqual(['first', 'second']);
   });
@@ -52,14 +52,14 @@ describe('EngineChannel', () => {
   });
 
   it('does not count time in the background toward the timeout', async () => {
-    const { appState, channel, respond } = createStartedChannel();
+    const { appState, channel, sendResponse } = createStartedChannel();
     const result = channel.callMethod('openDocument');
 
     appState.setForeground(false);
     jest.advanceTimersByTime(100 * REQUEST_TIMEOUT_MS);
     appState.setForeground(true);
     jest.advanceTimersByTime(REQUEST_TIMEOUT_MS - 1);
-    respond({ id: 1, result: 'info' });
+    sendResponse({ id: 1, result: 'info' });
 
     expect(await result).toBe('info');
   });

@@ -58,11 +58,11 @@ describe('updateCitation', () => {
   });
 
   it.each([
-    [{ customLabel: 'ADA MARSH (2020), FIELD GUIDE' }, 'citation-label-taken'],
-    [{ title: ' ' }, 'invalid-input'],
-    [{ year: '20x0' }, 'invalid-input'],
-    [{ publisher: 'x'.repeat(1001) }, 'invalid-input'],
-  ])('rejects invalid form %#', (changes, code) => {
+    ['the label of another source', { customLabel: 'ADA MARSH (2020), FIELD GUIDE' }, 'citation-label-taken'],
+    ['a blank title', { title: ' ' }, 'invalid-input'],
+    ['a year with a letter', { year: '20x0' }, 'invalid-input'],
+    ['a publisher of 1,001 characters', { publisher: 'x'.repeat(1001) }, 'invalid-input'],
+  ])('rejects %s', (_description, changes, code) => {
     expect(() => updateCitation(context, newerId, { ...FORM, ...changes })).toThrow(
       expect.objectContaining({ code }),
     );

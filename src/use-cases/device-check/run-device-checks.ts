@@ -4,7 +4,7 @@ import type { AppContext } from '../app-context';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 import { checkModel } from './check-model';
 import { checkPdfEngine } from './check-pdf-engine';
-import { checkSignature } from './check-signature';
+import { checkSigning } from './check-signing';
 import { checkDatabase, checkFileStore } from './check-storage';
 
 /** In running order. */
@@ -22,7 +22,7 @@ export interface DeviceCheckResult {
 const CHECKS: Record<DeviceCheckName, (context: AppContext, checkpoint: Checkpoint) => Promise<void>> = {
   database: checkDatabase,
   files: checkFileStore,
-  signature: checkSignature,
+  signature: checkSigning,
   model: checkModel,
   pdf: checkPdfEngine,
 };

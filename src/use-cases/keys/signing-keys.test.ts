@@ -26,10 +26,12 @@ it('keeps the previous public key after generating a new one', async () => {
 it('destroys the previous private key', async () => {
   const context = await createTestContext();
   await generateSigningKey(context);
+  const [previousSecret] = context.secretStore.secrets.values();
+  const [, encodedPrivateKey] = JSON.parse(previousSecret).privateKey.split('\n');
 
   await generateSigningKey(context);
 
-  expect(context.secretStore.secrets.size).toBe(1);
+  expect([...context.secretStore.secrets.values()]).toEqual([expect.not.stringContaining(encodedPrivateKey)]);
 });
 
 it('keeps the previous key when the SecretStore refuses the new one', async () => {

@@ -10,17 +10,17 @@ import { searchCorpus } from './search-corpus';
 async function seedSearchableCorpus(mode, chapters = FIELD_CHAPTERS) {
   const context = await createTestContext();
   const corpus = await seedChapters(context, chapters);
-  const search = (query, options) =>
+  const runSearch = (query, options) =>
     searchCorpus(context, { corpusId: corpus.corpusId, query, mode }, options);
-  const searchHeadings = async (query) => (await search(query)).results.map(({ chunk }) => chunk.heading);
-  return { ...corpus, context, search, searchHeadings };
+  const searchHeadings = async (query) => (await runSearch(query)).results.map(({ chunk }) => chunk.heading);
+  return { ...corpus, context, runSearch, searchHeadings };
 }
 
 describe.each(['semantic', 'hybrid'])('searchCorpus in %s mode', (mode) => {
   it('returns the best match first, with its citation', async () => {
-    const { search } = await seedSearchableCorpus(mode);
+    const { runSearch } = await seedSearchableCorpus(mode);
 
-    const { results } = await search('otters hunting eels');
+    const { results } = await runSearch('otters hunting eels');
 
     expect(results[0].chunk).toMatchObject({
       heading: 'Otters',
@@ -37,10 +37,10 @@ describe.each(['semantic', 'hybrid'])('searchCorpus in %s mode', (mode) => {
   });
 
   it('multiplies the similarity by 1.5 at weight 3', async () => {
-    const { search, setWeight } = await seedSearchableCorpus(mode);
+    const { runSearch, setWeight } = await seedSearchableCorpus(mode);
     setWeight('Otters', 3);
 
-    const [{ score, similarity }] = (await search('otters')).results;
+    const [{ score, similarity }] = (await runSearch('otters')).results;
 
     expect(score / similarity).toBeCloseTo(1.5);
   });
@@ -55,10 +55,10 @@ describe.each(['semantic', 'hybrid'])('searchCorpus in %s mode', (mode) => {
   });
 
   it('omits and counts an excluded chunk', async () => {
-    const { context, search, getChunkId } = await seedSearchableCorpus(mode);
+    const { context, runSearch, getChunkId } = await seedSearchableCorpus(mode);
     setChunkExcluded(context, getChunkId('Otters'), true);
 
-    expect(await search('otters')).toMatchObject({
+    expect(await runSearch('otters')).toMatchObject({
       searchedCount: 2,
       zeroWeightCount: 1,
       results: [{ chunk: { heading: 'Herons' } }, { chunk: { heading: 'Oaks' } }],
@@ -75,19 +75,19 @@ describe.each(['semantic', 'hybrid'])('searchCorpus in %s mode', (mode) => {
   });
 
   it('finds the new chunk after a boundary edit and embedding', async () => {
-    const { context, corpusId, search, splitChunk } = await seedSearchableCorpus(mode);
-    await search('herons');
+    const { context, corpusId, runSearch, splitChunk } = await seedSearchableCorpus(mode);
+    await runSearch('herons');
     splitChunk('Herons');
     await embedCorpus(context, corpusId);
 
-    const { results } = await search('herons');
+    const { results } = await runSearch('herons');
 
     expect(results[0].chunk.text).toBe('Grey herons nest in the tall alders beside the creek.');
   });
 
   it('gives the same scores after re-extraction and embedding', async () => {
-    const { context, corpusId, sourceId, search } = await seedSearchableCorpus(mode);
-    const getScores = async () => (await search('creek otters')).results.map(({ score }) => score);
+    const { context, corpusId, sourceId, runSearch } = await seedSearchableCorpus(mode);
+    const getScores = async () => (await runSearch('creek otters')).results.map(({ score }) => score);
     const expectedScores = await getScores();
 
     await saveExtraction(context, { sourceId });
@@ -97,12 +97,12 @@ describe.each(['semantic', 'hybrid'])('searchCorpus in %s mode', (mode) => {
   });
 
   it('gives the same results whatever another corpus contains', async () => {
-    const { context, search } = await seedSearchableCorpus(mode);
-    const expectedResponse = await search('creek otters badgers');
+    const { context, runSearch } = await seedSearchableCorpus(mode);
+    const expectedResponse = await runSearch('creek otters badgers');
 
     await seedChapters(context, createEqualChapters(5, 'Badgers dig beside the creek.'));
 
-    expect(await search('creek otters badgers')).toEqual(expectedResponse);
+    expect(await runSearch('creek otters badgers')).toEqual(expectedResponse);
   });
 
   it('finds nothing after the source is deleted', async () => {
@@ -131,17 +131,17 @@ describe.each(['semantic', 'hybrid'])('searchCorpus in %s mode', (mode) => {
       3,
     ],
   ])('treats %s as text', async (_description, query, expectedCount) => {
-    const { search } = await seedSearchableCorpus(mode);
+    const { runSearch } = await seedSearchableCorpus(mode);
 
-    expect((await search(query)).results).toHaveLength(expectedCount);
+    expect((await runSearch(query)).results).toHaveLength(expectedCount);
   });
 
   it('gives finite scores for any query', async () => {
-    const { search } = await seedSearchableCorpus(mode);
+    const { runSearch } = await seedSearchableCorpus(mode);
 
     await fc.assert(
       fc.asyncProperty(fc.string({ unit: 'binary' }), async (query) => {
-        const { results } = await search(query);
+        const { results } = await runSearch(query);
         expect(results.filter(({ score }) => !Number.isFinite(score))).toEqual([]);
       }),
       { seed: 1, numRuns: 50 },
@@ -151,9 +151,9 @@ describe.each(['semantic', 'hybrid'])('searchCorpus in %s mode', (mode) => {
 
 describe('searchCorpus', () => {
   it('blends the cosine with BM25 over the keywords', async () => {
-    const { search } = await seedSearchableCorpus('hybrid', { Long: 'Otter otter eel.', Short: 'Oak.' });
+    const { runSearch } = await seedSearchableCorpus('hybrid', { Long: 'Otter otter eel.', Short: 'Oak.' });
 
-    const [{ similarity }] = (await search('otter')).results;
+    const [{ similarity }] = (await runSearch('otter')).results;
 
     // cosine = 2 / √5; BM25 / idf = 2 × 2.2 / (2 + 1.2 × (0.25 + 0.75 × 3 / 2))
     expect(similarity).toBeCloseTo(0.5 * 0.894427 + 0.5 * 1.205479, 5);
@@ -169,9 +169,9 @@ describe('searchCorpus', () => {
   });
 
   it('takes the snippet from the best-matching sentence', async () => {
-    const { search } = await seedSearchableCorpus('semantic');
+    const { runSearch } = await seedSearchableCorpus('semantic');
 
-    const [{ snippet }] = (await search('where does a heron nest')).results;
+    const [{ snippet }] = (await runSearch('where does a heron nest')).results;
 
     expect(snippet).toEqual([
       { text: 'Grey ', isHighlighted: false },
@@ -183,11 +183,13 @@ describe('searchCorpus', () => {
   });
 
   it('takes the snippet from the nearest sentence when no term matches', async () => {
-    const { context, search } = await seedSearchableCorpus('semantic', { Birds: 'Rain fell. Herons nest.' });
+    const { context, runSearch } = await seedSearchableCorpus('semantic', {
+      Birds: 'Rain fell. Herons nest.',
+    });
     const heronEmbedding = await context.embedder.embedQuery({ terms: ['heron'] });
     jest.spyOn(context.embedder, 'embedQuery').mockResolvedValue(heronEmbedding);
 
-    const [{ snippet }] = (await search('waterfowl')).results;
+    const [{ snippet }] = (await runSearch('waterfowl')).results;
 
     expect(snippet).toEqual([{ text: 'Herons nest.', isHighlighted: false }]);
   });
@@ -202,12 +204,12 @@ describe('searchCorpus', () => {
   });
 
   it('keeps the loaded matrix when a weight changes', async () => {
-    const { context, search, setWeight } = await seedSearchableCorpus('semantic');
-    await search('otters');
+    const { context, runSearch, setWeight } = await seedSearchableCorpus('semantic');
+    await runSearch('otters');
     const { matrix } = context.searchCache.entry;
 
     setWeight('Otters', 2);
-    await search('otters');
+    await runSearch('otters');
 
     expect(context.searchCache.entry.matrix).toBe(matrix);
   });
@@ -224,9 +226,9 @@ describe('searchCorpus', () => {
   });
 
   it('stops when it is cancelled', async () => {
-    const { search } = await seedSearchableCorpus('semantic');
+    const { runSearch } = await seedSearchableCorpus('semantic');
 
-    await expect(search('otters', { signal: AbortSignal.abort() })).rejects.toMatchObject({
+    await expect(runSearch('otters', { signal: AbortSignal.abort() })).rejects.toMatchObject({
       code: 'cancelled',
     });
   });

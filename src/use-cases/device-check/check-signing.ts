@@ -13,7 +13,7 @@ const REFERENCE_SIGNATURE =
 // FIPS 180-2, appendix B.1.
 const SHA256_OF_ABC = 'ba7816bf8f01cfea414140de5dae2223b00361a396177a9cb410ff61f20015ad';
 
-export async function checkSignature({ crypto, secretStore }: AppContext): Promise<void> {
+export async function checkSigning({ crypto, secretStore }: AppContext): Promise<void> {
   assertEqual('The SHA-256 of "abc"', crypto.computeSha256('abc'), SHA256_OF_ABC);
   assertEqual(
     'Verifying the reference signature',
