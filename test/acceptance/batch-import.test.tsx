@@ -7,7 +7,7 @@ import type { ExternalFile } from '../../src/platform/external-files';
 import { createCorpus } from '../../src/use-cases/corpora/create-corpus';
 import { importSource } from '../../src/use-cases/import/import-source';
 import { createExternalFile, type FakeExternalFile } from '../fakes/fake-external-files';
-import { createEpub } from '../fixtures/epub-fixture';
+import { createBook } from '../fixtures/book-fixture';
 import { createPdf } from '../fixtures/pdf-fixture';
 import { createTestContext, type TestContext } from '../fixtures/seed-corpus';
 import { createProse } from '../fixtures/text-fixture';
@@ -24,11 +24,8 @@ beforeEach(async () => {
 });
 
 function createBookFile(title: string): FakeExternalFile {
-  const chapters = [
-    { heading: 'Copyright', paragraphs: [COPYRIGHT_NOTICE] },
-    { heading: 'Opening', paragraphs: [createProse(150)] },
-  ];
-  return createExternalFile(`${title}.epub`, createEpub({ title, chapters }));
+  const chapters = { Copyright: COPYRIGHT_NOTICE, Opening: createProse(150) };
+  return createExternalFile(`${title}.epub`, createBook(title, chapters));
 }
 
 /** Returns a file whose reads wait for `resumeReading`. */

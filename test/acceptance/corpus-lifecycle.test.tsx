@@ -8,9 +8,9 @@ import { sources } from '../../src/db/schema/sources';
 import { createCorpus } from '../../src/use-cases/corpora/create-corpus';
 import { exportCorpus } from '../../src/use-cases/export/export-corpus';
 import { createExternalFile } from '../fakes/fake-external-files';
-import { createEpub, createZip } from '../fixtures/epub-fixture';
+import { createBook } from '../fixtures/book-fixture';
+import { createZip } from '../fixtures/epub-fixture';
 import { createTestContext, seedCorpus, type TestContext } from '../fixtures/seed-corpus';
-import { createProse } from '../fixtures/text-fixture';
 import { enterText, press, renderApp } from '../support/render-app';
 
 let context: TestContext;
@@ -50,10 +50,7 @@ it('check 3, wrong file type: rejects a .docx with a message and adds no source'
 });
 
 it('check 12, delete corpus: removes its sources, chunks and export files', async () => {
-  const book = createEpub({
-    title: 'Walden',
-    chapters: [{ heading: 'Economy', paragraphs: [createProse(150)] }],
-  });
+  const book = createBook('Walden');
   const { corpus } = await seedCorpus(context, { documents: [book], stage: 'embedded' });
   await exportCorpus(context, { corpusId: corpus.id });
   await renderApp(context, `/corpus/${corpus.id}`);

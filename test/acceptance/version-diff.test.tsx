@@ -1,8 +1,8 @@
 import { screen } from '@testing-library/react-native';
 import { updateCitation } from '../../src/use-cases/citation/update-citation';
 import { deleteSource } from '../../src/use-cases/sources/delete-source';
+import { createBook } from '../fixtures/book-fixture';
 import {
-  createBook,
   createExportableCorpus,
   HILLS_BOOK,
   RIVERS_BOOK,

@@ -1,9 +1,9 @@
 import { createHash } from 'node:crypto';
 import { eq } from 'drizzle-orm';
+import { createBook } from '../../../test/fixtures/book-fixture';
 import { encodeBundle } from '../../../test/fixtures/bundle-fixture';
 import { createEpub } from '../../../test/fixtures/epub-fixture';
 import {
-  createBook,
   createExportableCorpus,
   HILLS_BOOK,
   RIVERS_BOOK,

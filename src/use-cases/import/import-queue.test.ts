@@ -1,7 +1,6 @@
 import { createExternalFile, type FakeExternalFile } from '../../../test/fakes/fake-external-files';
-import { createEpub } from '../../../test/fixtures/epub-fixture';
+import { createBook } from '../../../test/fixtures/book-fixture';
 import { createTestContext, type TestContext } from '../../../test/fixtures/seed-corpus';
-import { createProse } from '../../../test/fixtures/text-fixture';
 import { listSources } from '../../db/queries/source-rows';
 import { chunks } from '../../db/schema/chunks';
 import { createCorpus } from '../corpora/create-corpus';
@@ -20,8 +19,7 @@ beforeEach(async () => {
 });
 
 function createBookFile(title: string): FakeExternalFile {
-  const chapters = [{ heading: 'Opening', paragraphs: [createProse(150)] }];
-  return createExternalFile(`${title}.epub`, createEpub({ title, chapters }));
+  return createExternalFile(`${title}.epub`, createBook(title));
 }
 
 function createTextFile(): FakeExternalFile {

@@ -1,4 +1,4 @@
-import { createEpub } from '../../../test/fixtures/epub-fixture';
+import { createBook } from '../../../test/fixtures/book-fixture';
 import { createPdf } from '../../../test/fixtures/pdf-fixture';
 import { createTestContext, seedCorpus, type TestContext } from '../../../test/fixtures/seed-corpus';
 import { createProse } from '../../../test/fixtures/text-fixture';
@@ -14,10 +14,6 @@ let context: TestContext;
 beforeEach(async () => {
   context = await createTestContext();
 });
-
-function createBook(title: string, paragraphs = [createProse(150)]): Uint8Array {
-  return createEpub({ title, chapters: [{ heading: 'Opening', paragraphs }] });
-}
 
 async function importDocument(document: Uint8Array): Promise<Source> {
   return (await seedCorpus(context, { documents: [document], stage: 'imported' })).sources[0];
@@ -45,7 +41,7 @@ describe('loadSourceContent', () => {
     ['a PDF', () => createPdf({ pages: [[createProse(60)], [createProse(60, 2)]] })],
     [
       'an EPUB whose multibyte text spans slices',
-      async () => createBook('草枕', ['山路を登る。'.repeat(30_000)]),
+      async () => createBook('草枕', { Opening: '山路を登る。'.repeat(30_000) }),
     ],
   ])('reads the content of %s back without its original', async (_description, createDocument) => {
     const source = await importDocument(await createDocument());
