@@ -7,6 +7,7 @@ import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { formatByteCount, formatCount } from '../../ui/format';
+import { Hero } from '../../ui/Hero';
 import { IconTile } from '../../ui/IconTile';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
@@ -20,7 +21,6 @@ import {
   type BackupFile,
 } from '../../use-cases/backup/backup-file';
 import type { BackupSummary } from '../../use-cases/backup/get-backup-summary';
-import { Hero } from '../export/Hero';
 import { useAppContext } from '../shared/AppContextProvider';
 import { useAppMutation } from '../shared/use-app-mutation';
 import { ContentsCard } from './ContentsCard';

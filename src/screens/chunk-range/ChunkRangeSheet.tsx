@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { getErrorMessage } from '../../domain/errors/error-messages';
 import { Button } from '../../ui/Button';
+import { JobProgress } from '../../ui/JobProgress';
 import { Notice } from '../../ui/Notice';
 import { useConfirm } from '../../ui/overlay/ConfirmProvider';
 import { Sheet, SheetBody } from '../../ui/overlay/Sheet';
@@ -8,11 +9,11 @@ import { useToast } from '../../ui/overlay/ToastProvider';
 import { applyChunkRange } from '../../use-cases/chunk-edits/apply-chunk-range';
 import { getChunkRange, type CorpusChunkRange } from '../../use-cases/chunk-edits/get-chunk-range';
 import { setChunkRange } from '../../use-cases/chunk-edits/set-chunk-range';
+import { getProgressFraction } from '../../use-cases/jobs/job';
 import { useAppMutation } from '../shared/use-app-mutation';
 import { useAppQuery } from '../shared/use-app-query';
 import { useJob } from '../shared/use-job';
 import { ChunkRangeSteppers } from './ChunkRangeSteppers';
-import { JobProgress } from './JobProgress';
 
 interface ChunkRangeSheetProps {
   corpusId: string;
@@ -74,7 +75,7 @@ function ChunkRangeForm({ corpusId, stored, onClose }: ChunkRangeFormProps): Rea
   if (applyRange.isRunning) {
     return (
       <SheetBody footer={<Button label="Cancel" variant="muted" onPress={applyRange.cancel} />}>
-        <JobProgress label="Chunking sources" progress={applyRange.progress} />
+        <JobProgress label="Chunking sources" fraction={getProgressFraction(applyRange.progress)} />
       </SheetBody>
     );
   }

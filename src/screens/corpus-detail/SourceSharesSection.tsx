@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 import { Button } from '../../ui/Button';
 import { Card } from '../../ui/Card';
 import { Sheet } from '../../ui/overlay/Sheet';
+import { SheetList } from '../../ui/overlay/SheetList';
 import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { Text } from '../../ui/Text';
@@ -10,7 +11,6 @@ import { TextButton } from '../../ui/TextButton';
 import { RADIUS, SPACING } from '../../ui/theme/metrics';
 import { createStyles } from '../../ui/theme/theme';
 import { listSourceShares } from '../../use-cases/corpora/list-source-shares';
-import { SheetList } from '../import/SheetList';
 import { useAppQuery } from '../shared/use-app-query';
 import { combineSmallEntries, formatShare, toShareEntries, type ShareEntry } from './source-shares';
 

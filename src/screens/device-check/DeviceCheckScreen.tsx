@@ -6,6 +6,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { formatCount } from '../../ui/format';
+import { Hero } from '../../ui/Hero';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
 import {
@@ -13,7 +14,6 @@ import {
   runDeviceChecks,
   type DeviceCheckResult,
 } from '../../use-cases/device-check/run-device-checks';
-import { Hero } from '../export/Hero';
 import { useCopyText } from '../shared/use-copy-text';
 import { useJob } from '../shared/use-job';
 import { DeviceCheckRow } from './DeviceCheckRow';

@@ -6,13 +6,13 @@ import type { CorpusExport } from '../../db/schema/exports';
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { formatByteCount, formatNumber } from '../../ui/format';
+import { Hero } from '../../ui/Hero';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { KeyRow } from '../signing-key/KeyRow';
 import { HashRow } from './HashRow';
-import { Hero } from './Hero';
 
 interface ExportFinishedProps {
   corpusExport: CorpusExport;

@@ -4,11 +4,11 @@ import { hasErrorCode } from '../../domain/errors/app-error';
 import { getErrorMessage } from '../../domain/errors/error-messages';
 import { Button } from '../../ui/Button';
 import { formatByteCount } from '../../ui/format';
+import { JobFooter } from '../../ui/JobFooter';
 import { Notice } from '../../ui/Notice';
 import type { ExportProgress } from '../../use-cases/export/export-corpus';
 import type { ExportSummary } from '../../use-cases/export/get-export-summary';
 import type { Job } from '../shared/use-job';
-import { JobFooter } from './JobFooter';
 
 const STAGE_LABELS: Record<ExportProgress['stage'], string> = {
   measuring: 'Preparing',

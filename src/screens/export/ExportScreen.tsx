@@ -5,6 +5,7 @@ import type { CorpusExport } from '../../db/schema/exports';
 import { countChangelogCharacters, MAX_CHANGELOG_LENGTH } from '../../domain/bundle/changelog';
 import { RowGroup } from '../../ui/Card';
 import { formatByteCount, formatCount, formatDate } from '../../ui/format';
+import { Hero } from '../../ui/Hero';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { SectionHeader } from '../../ui/SectionHeader';
@@ -26,7 +27,6 @@ import { useGenerateKey, useSigningKeyState } from '../signing-key/use-signing-k
 import { BlockerNotice } from './BlockerNotice';
 import { ExportFinished } from './ExportFinished';
 import { ExportFooter } from './ExportFooter';
-import { Hero } from './Hero';
 import { SummaryCard } from './SummaryCard';
 
 export function ExportScreen({ corpusId }: { corpusId: string }): ReactElement {

@@ -3,12 +3,12 @@ import { getErrorMessage } from '../../domain/errors/error-messages';
 import { sumWordCounts } from '../../domain/text/word-count';
 import { Button } from '../../ui/Button';
 import { formatCount, formatNumber } from '../../ui/format';
+import { JobFooter } from '../../ui/JobFooter';
 import { Notice } from '../../ui/Notice';
 import { Text } from '../../ui/Text';
 import type { ParsedSource } from '../../use-cases/extraction/parse-source';
 import type { ExtractionResult } from '../../use-cases/extraction/save-parsed-source';
-import type { Progress } from '../../use-cases/jobs/job';
-import { JobProgress } from '../chunk-range/JobProgress';
+import { getProgressFraction, type Progress } from '../../use-cases/jobs/job';
 import type { Job } from '../shared/use-job';
 import type { ExtractionDraft } from './use-extraction-draft';
 
@@ -36,10 +36,11 @@ function getSaveState(draft: ExtractionDraft): { message: string; canSave: boole
 export function ExtractionFooter({ draft, saveJob }: ExtractionFooterProps): ReactElement {
   if (saveJob.isRunning) {
     return (
-      <>
-        <JobProgress label="Making chunks" progress={saveJob.progress} />
-        <Button label="Cancel" variant="muted" onPress={saveJob.cancel} />
-      </>
+      <JobFooter
+        label="Making chunks"
+        fraction={getProgressFraction(saveJob.progress)}
+        onCancel={saveJob.cancel}
+      />
     );
   }
 

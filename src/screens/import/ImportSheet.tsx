@@ -3,6 +3,7 @@ import { useMemo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useConfirm } from '../../ui/overlay/ConfirmProvider';
 import { Sheet } from '../../ui/overlay/Sheet';
+import { SheetList } from '../../ui/overlay/SheetList';
 import { ProgressBar } from '../../ui/ProgressBar';
 import { SPACING } from '../../ui/theme/metrics';
 import type { CorpusOverview } from '../../use-cases/corpora/get-corpus-overview';
@@ -10,7 +11,6 @@ import { canOpenSource, openSource } from '../corpus-detail/open-source';
 import { getItemSource, summarizeImport } from './import-summary';
 import { ImportItemRow } from './ImportItemRow';
 import { ImportSheetFooter } from './ImportSheetFooter';
-import { SheetList } from './SheetList';
 import type { ImportActions } from './use-import-actions';
 import { useImportSnapshot } from './use-import-snapshot';
 

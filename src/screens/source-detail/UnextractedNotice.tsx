@@ -2,10 +2,11 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { Source } from '../../db/schema/sources';
 import { Button } from '../../ui/Button';
+import { JobFooter } from '../../ui/JobFooter';
 import { Notice } from '../../ui/Notice';
 import { SPACING } from '../../ui/theme/metrics';
 import { retryImport } from '../../use-cases/import/retry-import';
-import { JobProgress } from '../chunk-range/JobProgress';
+import { getProgressFraction } from '../../use-cases/jobs/job';
 import { useJob } from '../shared/use-job';
 
 /** Explains why a source has no sections, with Retry and Delete if reading its file failed. */
@@ -21,10 +22,11 @@ export function UnextractedNotice({
   function renderContent(): ReactElement {
     if (retryJob.isRunning) {
       return (
-        <>
-          <JobProgress label="Reading the file" progress={retryJob.progress} />
-          <Button label="Cancel" variant="muted" onPress={retryJob.cancel} />
-        </>
+        <JobFooter
+          label="Reading the file"
+          fraction={getProgressFraction(retryJob.progress)}
+          onCancel={retryJob.cancel}
+        />
       );
     }
     if (source.status === 'imported') return <Notice title="This file is still being read" />;

@@ -4,6 +4,7 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { GroupedItem, RowGroup } from '../../ui/Card';
 import { formatByteCount, formatCount, formatDate, formatNumber } from '../../ui/format';
+import { Hero } from '../../ui/Hero';
 import { Notice } from '../../ui/Notice';
 import { Row } from '../../ui/Row';
 import { List } from '../../ui/screen/List';
@@ -12,7 +13,6 @@ import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import type { OpenedBundle, Signer } from '../../use-cases/verify/open-bundle';
 import { HashRow } from '../export/HashRow';
-import { Hero } from '../export/Hero';
 import { KeyRow } from '../signing-key/KeyRow';
 
 const SIGNER_CAPTIONS: Record<Signer, string> = {

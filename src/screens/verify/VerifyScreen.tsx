@@ -8,14 +8,14 @@ import { getErrorMessage, type ErrorCode } from '../../domain/errors/error-messa
 import { Button } from '../../ui/Button';
 import { RowGroup } from '../../ui/Card';
 import { EmptyState } from '../../ui/EmptyState';
+import { Hero } from '../../ui/Hero';
 import { IconTile } from '../../ui/IconTile';
+import { JobFooter } from '../../ui/JobFooter';
 import { Row } from '../../ui/Row';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { getProgressFraction } from '../../use-cases/jobs/job';
 import { openBundle } from '../../use-cases/verify/open-bundle';
-import { Hero } from '../export/Hero';
-import { JobFooter } from '../export/JobFooter';
 import { usePickedFileJob } from '../shared/use-picked-file-job';
 import { BundleDetails } from './BundleDetails';
 import { VerifyExplanation } from './VerifyExplanation';

@@ -1,11 +1,8 @@
 import type { ReactElement } from 'react';
-import { Button } from '../../ui/Button';
-import { JobProgress } from '../chunk-range/JobProgress';
+import { Button } from './Button';
+import { JobProgress, type JobProgressProps } from './JobProgress';
 
-interface JobFooterProps {
-  label: string;
-  /** From 0 to 1. */
-  fraction: number;
+interface JobFooterProps extends JobProgressProps {
   onCancel: () => void;
 }
 
@@ -13,7 +10,7 @@ interface JobFooterProps {
 export function JobFooter({ label, fraction, onCancel }: JobFooterProps): ReactElement {
   return (
     <>
-      <JobProgress label={label} progress={{ completedCount: fraction, totalCount: 1 }} />
+      <JobProgress label={label} fraction={fraction} />
       <Button label="Cancel" variant="muted" onPress={onCancel} />
     </>
   );

@@ -1,22 +1,20 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { ProgressBar } from '../../ui/ProgressBar';
-import { Text } from '../../ui/Text';
-import { SPACING } from '../../ui/theme/metrics';
-import { getProgressFraction, type Progress } from '../../use-cases/jobs/job';
+import { ProgressBar } from './ProgressBar';
+import { Text } from './Text';
+import { SPACING } from './theme/metrics';
 
-export function JobProgress({
-  label,
-  progress,
-}: {
+export interface JobProgressProps {
   label: string;
-  progress: Progress | undefined;
-}): ReactElement {
-  const fraction = getProgressFraction(progress);
+  /** From 0 to 1. */
+  fraction: number;
+}
+
+export function JobProgress({ label, fraction }: JobProgressProps): ReactElement {
   return (
     <View style={styles.container}>
       <View style={styles.labels}>
-        <Text preset="caption" isStrong>
+        <Text preset="caption" isStrong style={styles.label}>
           {label}
         </Text>
         <Text preset="caption" isTabular color="textSecondary">
@@ -30,5 +28,6 @@ export function JobProgress({
 
 const styles = StyleSheet.create({
   container: { gap: SPACING.sm, paddingBottom: SPACING.xs },
-  labels: { flexDirection: 'row', justifyContent: 'space-between' },
+  labels: { flexDirection: 'row', gap: SPACING.sm },
+  label: { flex: 1 },
 });

@@ -1,9 +1,9 @@
 import { FlashList } from '@shopify/flash-list';
 import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { Divider } from '../../ui/Card';
-import { RADIUS } from '../../ui/theme/metrics';
-import { createStyles } from '../../ui/theme/theme';
+import { Divider } from '../Card';
+import { RADIUS } from '../theme/metrics';
+import { createStyles } from '../theme/theme';
 
 // Used only until the content has been measured.
 const ESTIMATED_ROW_HEIGHT = 66;
@@ -11,12 +11,18 @@ const BORDER_WIDTH = 1;
 
 interface SheetListProps<Item> {
   items: readonly Item[];
-  getKey: (item: Item) => string;
-  renderRow: (item: Item) => ReactElement;
+  getKey: (item: Item, index: number) => string;
+  renderRow: (item: Item, index: number) => ReactElement;
+  hasDividers?: boolean;
 }
 
 /** A virtualized group of rows that is as tall as its content, up to the free height of its sheet. */
-export function SheetList<Item>({ items, getKey, renderRow }: SheetListProps<Item>): ReactElement {
+export function SheetList<Item>({
+  items,
+  getKey,
+  renderRow,
+  hasDividers = true,
+}: SheetListProps<Item>): ReactElement {
   const styles = useStyles();
   const [contentHeight, setContentHeight] = useState(0);
   const height = (contentHeight || items.length * ESTIMATED_ROW_HEIGHT) + 2 * BORDER_WIDTH;
@@ -30,8 +36,8 @@ export function SheetList<Item>({ items, getKey, renderRow }: SheetListProps<Ite
         onContentSizeChange={(_width, measuredHeight) => setContentHeight(measuredHeight)}
         renderItem={({ item, index }) => (
           <>
-            {index > 0 && <Divider />}
-            {renderRow(item)}
+            {hasDividers && index > 0 && <Divider />}
+            {renderRow(item, index)}
           </>
         )}
       />

@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import type { IconComponent } from '../../ui/Icon';
-import { IconTile } from '../../ui/IconTile';
-import { Text } from '../../ui/Text';
-import type { Tone } from '../../ui/theme/colors';
-import { SPACING } from '../../ui/theme/metrics';
+import type { IconComponent } from './Icon';
+import { IconTile } from './IconTile';
+import { Text } from './Text';
+import type { Tone } from './theme/colors';
+import { SPACING } from './theme/metrics';
 
 interface HeroProps {
   icon: IconComponent;
