@@ -74,5 +74,12 @@ const styles = StyleSheet.create({
     columnGap: SPACING.sm,
     paddingVertical: SPACING.xs,
   },
-  texts: { flexGrow: 1, flexShrink: 1 },
+  texts: {
+    flexGrow: 1,
+    flexShrink: 1,
+    flexDirection: 'row',
+    flexWrap: 'wrap',
+    alignItems: 'baseline',
+    columnGap: SPACING.sm,
+  },
 });

@@ -34,7 +34,7 @@ export function ActionTiles({ corpusId, onImport }: ActionTilesProps): ReactElem
           <View style={styles.iconFrame}>
             <Icon icon={icon} size={22} />
           </View>
-          <Text preset="badge" isCentered maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
+          <Text preset="badge" isCentered style={styles.label} maxFontSizeMultiplier={TILE_MAX_FONT_SCALE}>
             {label}
           </Text>
         </Touchable>
@@ -46,6 +46,8 @@ export function ActionTiles({ corpusId, onImport }: ActionTilesProps): ReactElem
 const useStyles = createStyles((colors) => ({
   tiles: { flexDirection: 'row', gap: SPACING.sm },
   tile: { flex: 1, gap: 6 },
+  // A label may extend into the gaps, which keeps it on one line on a narrow phone.
+  label: { marginHorizontal: -SPACING.xs },
   iconFrame: {
     height: 48,
     alignItems: 'center',

@@ -17,6 +17,7 @@ import { PageTitle } from '../../ui/screen/PageTitle';
 import { Screen } from '../../ui/screen/Screen';
 import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { SPACING } from '../../ui/theme/metrics';
+import { useCompactLayout } from '../../ui/use-compact-layout';
 import { getCorpusOverview } from '../../use-cases/corpora/get-corpus-overview';
 import { ImportSheet } from '../import/ImportSheet';
 import { useImportActions } from '../import/use-import-actions';
@@ -38,6 +39,7 @@ export function CorpusDetailScreen({ corpusId, importRequest }: CorpusDetailScre
   const query = useAppQuery(['corpus-overview', corpusId], (context) => getCorpusOverview(context, corpusId));
   const importActions = useImportActions(corpusId, importRequest);
   const [isMenuVisible, setIsMenuVisible] = useState(false);
+  const isCompact = useCompactLayout();
   if (!query.isSuccess) return <QueryFallback query={query} />;
   const overview = query.data;
   const { corpus, sources } = overview;
@@ -53,7 +55,7 @@ export function CorpusDetailScreen({ corpusId, importRequest }: CorpusDetailScre
           <Notice
             icon={Scissors}
             title={`${formatCount(unextractedSources.length, 'source is', 'sources are')} not extracted yet`}
-            message="Only extracted text can be embedded and exported."
+            message="Extract text to embed and export it."
           />
         )}
       </View>
@@ -76,7 +78,7 @@ export function CorpusDetailScreen({ corpusId, importRequest }: CorpusDetailScre
         <ScrollBody>
           {header}
           <EmptyState
-            illustration={<CoverIllustration title="Your first source" />}
+            illustration={isCompact ? undefined : <CoverIllustration title="Your first source" />}
             title="Import a PDF or EPUB to begin"
             message="Choose one file or a whole archive. The app keeps its own copy on this phone."
           />

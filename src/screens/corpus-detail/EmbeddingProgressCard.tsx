@@ -10,7 +10,7 @@ import { SPACING } from '../../ui/theme/metrics';
 import type { CorpusOverview } from '../../use-cases/corpora/get-corpus-overview';
 
 function describeRemainingWork({ pending, stale, total }: CorpusOverview['chunkCounts']): string {
-  if (total === 0) return 'Chunks come from extracted sources';
+  if (total === 0) return 'Nothing to embed';
   const remainingTexts = [
     ...(pending > 0 ? [`${formatNumber(pending)} pending`] : []),
     ...(stale > 0 ? [`${formatNumber(stale)} stale`] : []),
@@ -24,7 +24,7 @@ export function EmbeddingProgressCard({ overview }: { overview: CorpusOverview }
   return (
     <Card style={styles.card}>
       <View style={styles.heading}>
-        <Text isStrong style={styles.text}>
+        <Text isStrong style={styles.title}>
           {total === 0
             ? 'No chunks yet'
             : `${formatNumber(embedded)} of ${formatCount(total, 'chunk')} embedded`}
@@ -39,7 +39,7 @@ export function EmbeddingProgressCard({ overview }: { overview: CorpusOverview }
         warningFraction={stale / divisor}
       />
       <View style={styles.footer}>
-        <Text preset="caption" color="textSecondary" style={styles.text}>
+        <Text preset="caption" color="textSecondary" style={styles.remainingWork}>
           {describeRemainingWork(overview.chunkCounts)}
         </Text>
         <TextButton label="Embed" onPress={() => router.navigate(`/corpus/${overview.corpus.id}/embed`)} />
@@ -52,5 +52,6 @@ const styles = StyleSheet.create({
   card: { paddingBottom: 2 },
   heading: { flexDirection: 'row', alignItems: 'baseline', gap: SPACING.sm, marginBottom: 10 },
   footer: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
-  text: { flex: 1 },
+  title: { flex: 1 },
+  remainingWork: { flex: 1, paddingVertical: SPACING.sm },
 });

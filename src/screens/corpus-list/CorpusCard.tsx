@@ -39,8 +39,13 @@ export function CorpusCard({ corpus, onOpen, onShowMenu }: CorpusCardProps): Rea
           <View style={styles.summary}>
             <CoverStack coverWidth={COVER_WIDTH}>
               {covers.length === 0 && <Cover title={title} hash={corpus.id} width={COVER_WIDTH} />}
-              {covers.map((source) => (
-                <SourceCover key={source.id} source={source} width={COVER_WIDTH} />
+              {covers.map((source, index) => (
+                // Only the edge of a cover behind the first is visible, which would show fragments of its title.
+                <SourceCover
+                  key={source.id}
+                  source={index === 0 ? source : { ...source, title: '' }}
+                  width={COVER_WIDTH}
+                />
               ))}
             </CoverStack>
             <View style={styles.texts}>

@@ -7,6 +7,7 @@ import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { Text } from '../../ui/Text';
 import { useColors } from '../../ui/theme/theme';
+import { useCompactLayout } from '../../ui/use-compact-layout';
 import type { DeviceCheckName, DeviceCheckResult } from '../../use-cases/device-check/run-device-checks';
 import { CHECK_DESCRIPTIONS } from './check-descriptions';
 import { formatDuration } from './format-results';
@@ -34,6 +35,7 @@ function Outcome({ result }: { result: DeviceCheckResult }): ReactElement {
 
 export function DeviceCheckRow({ name, result, isRunning }: DeviceCheckRowProps): ReactElement {
   const colors = useColors();
+  const isCompact = useCompactLayout();
   const { title, summary, icon } = CHECK_DESCRIPTIONS[name];
   const resultTone = result?.failure ? 'danger' : 'accent';
   return (
@@ -41,7 +43,7 @@ export function DeviceCheckRow({ name, result, isRunning }: DeviceCheckRowProps)
       title={title}
       subtitle={result?.failure ? describeFailure(result.failure.error) : summary}
       variant="strong"
-      leading={<IconTile icon={icon} tone={result ? resultTone : 'neutral'} />}
+      leading={!isCompact && <IconTile icon={icon} tone={result ? resultTone : 'neutral'} />}
       trailing={
         isRunning ? (
           <ActivityIndicator

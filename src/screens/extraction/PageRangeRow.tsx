@@ -36,11 +36,13 @@ export function PageRangeRow({ draft }: { draft: ExtractionDraft }): ReactElemen
     <View style={styles.container}>
       <View style={styles.row}>
         <Text style={styles.title}>Pages</Text>
-        {renderInput('First page', 'pageStart', 1)}
-        <Text preset="caption" color="textSecondary">
-          to
-        </Text>
-        {renderInput('Last page', 'pageEnd', pageCount)}
+        <View style={styles.inputs}>
+          {renderInput('First page', 'pageStart', 1)}
+          <Text preset="caption" color="textSecondary">
+            to
+          </Text>
+          {renderInput('Last page', 'pageEnd', pageCount)}
+        </View>
       </View>
       {pageRangeError !== null && (
         <Text role="alert" preset="caption" color="danger">
@@ -54,6 +56,7 @@ export function PageRangeRow({ draft }: { draft: ExtractionDraft }): ReactElemen
 const useStyles = createStyles((colors) => ({
   container: { gap: SPACING.xs, paddingHorizontal: SPACING.lg, paddingVertical: SPACING.sm },
   row: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: SPACING.sm },
+  inputs: { flexDirection: 'row', alignItems: 'center', gap: SPACING.sm },
   title: { flexGrow: 1 },
   input: {
     borderRadius: RADIUS.control,

@@ -50,7 +50,7 @@ export function ImportSheetFooter({
         <RowGroup>
           <SwitchRow
             title="Leave out likely noise"
-            subtitle="Contents, index, references, copyright and licence sections"
+            subtitle="Contents, index, references, legal text"
             isOn={excludeNoise}
             onChange={setExcludeNoise}
           />

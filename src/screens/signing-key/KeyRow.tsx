@@ -9,6 +9,9 @@ import { useCopyText } from '../shared/use-copy-text';
 import { formatFingerprint } from './format-hash';
 import { Identicon } from './Identicon';
 
+// At a larger scale a line's four groups would wrap, and two fingerprints would no longer line up.
+const FINGERPRINT_MAX_FONT_SCALE = 1.4;
+
 interface KeyRowProps {
   fingerprint: string;
   caption: string;
@@ -30,7 +33,9 @@ export function KeyRow({
     <View style={styles.row}>
       <Identicon fingerprint={fingerprint} size={isLarge ? 56 : 44} tone={tone} />
       <View accessible style={styles.texts}>
-        <Text preset="hash">{formatFingerprint(fingerprint, isLarge ? 2 : 1)}</Text>
+        <Text preset="hash" maxFontSizeMultiplier={FINGERPRINT_MAX_FONT_SCALE}>
+          {formatFingerprint(fingerprint, isLarge ? 2 : 1)}
+        </Text>
         <Text preset="caption" color="textSecondary">
           {caption}
         </Text>

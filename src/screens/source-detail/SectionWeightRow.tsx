@@ -9,6 +9,7 @@ import { formatWeight } from '../../ui/format';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
+import { useCompactLayout } from '../../ui/use-compact-layout';
 import type { SectionOverview } from '../../use-cases/weights/get-source-overview';
 import { setSectionWeights } from '../../use-cases/weights/set-section-weights';
 import { CollapseButton, TreeItem } from '../section-tree/TreeItem';
@@ -16,7 +17,6 @@ import type { SectionTree } from '../section-tree/use-section-tree';
 import { useAppMutation } from '../shared/use-app-mutation';
 import { describeSection, formatDescription } from './describe-section';
 import { SectionStatus } from './SectionStatus';
-import { useCompactLayout } from './use-compact-layout';
 import type { SectionSelection } from './use-section-selection';
 import { WeightStepper } from './WeightStepper';
 

@@ -1,6 +1,6 @@
 import { useWindowDimensions } from 'react-native';
 
-// The narrowest window, at the default font scale, in which an indented heading fits beside its stepper.
+// The narrowest window, at the default font scale, in which a row's text fits beside its controls.
 const MIN_REGULAR_WIDTH = 360;
 
 /** True on a narrow phone and at a large font scale. */
