@@ -12,7 +12,7 @@ import type { VersionDiff } from '../../use-cases/export/load-version-diff';
 import { readChangedChunks } from '../../use-cases/export/read-changed-chunks';
 import { NotFoundScreen } from '../not-found/NotFoundScreen';
 import { QueryFallback } from '../shared/QueryFallback';
-import { useAppQuery } from '../shared/use-app-query';
+import { useAsyncAppQuery } from '../shared/use-app-query';
 import { ChangedChunkCard } from './ChangedChunkCard';
 import { CitationChanges } from './CitationChanges';
 import { describeComparison, useVersionDiff, type DiffTarget } from './use-version-diff';
@@ -78,7 +78,7 @@ function ChangeRow({
 }: SourceChangesProps & { changes: readonly ChunkChange[]; index: number }): ReactElement {
   const pageStart = index - (index % PAGE_SIZE);
   const pageChanges = changes.slice(pageStart, pageStart + PAGE_SIZE);
-  const page = useAppQuery(['changed-chunks', diff.current.version, sourceId, pageChanges], (context) =>
+  const page = useAsyncAppQuery(['changed-chunks', diff.current.version, sourceId, pageChanges], (context) =>
     readChangedChunks(context, { diff, sourceId, changes: pageChanges }),
   );
   const passage = page.isError ? null : page.data?.[index - pageStart].passage;

@@ -1,6 +1,6 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { loadVersionDiff, type VersionDiff } from '../../use-cases/export/load-version-diff';
-import { useAppQuery } from '../shared/use-app-query';
+import { useAsyncAppQuery } from '../shared/use-app-query';
 
 export interface DiffTarget {
   corpusId: string;
@@ -10,7 +10,7 @@ export interface DiffTarget {
 
 /** The screens of one drill-down share this query, so the diff is computed once. */
 export function useVersionDiff({ corpusId, exportId }: DiffTarget): UseQueryResult<VersionDiff> {
-  return useAppQuery(['version-diff', corpusId, exportId], (context, signal) =>
+  return useAsyncAppQuery(['version-diff', corpusId, exportId], (context, signal) =>
     loadVersionDiff(context, { corpusId, exportId }, { signal }),
   );
 }

@@ -9,12 +9,8 @@ import { useAppQuery } from '../shared/use-app-query';
 
 /** Names the section that is being embedded. Its lines never wrap, so its height holds as the job advances. */
 export function CurrentSectionCard({ sectionId }: { sectionId: string }): ReactElement | null {
-  const { data } = useAppQuery(
-    ['section-origin', sectionId],
-    (context) => getSectionOrigin(context, sectionId),
-    {
-      keepsPreviousData: true,
-    },
+  const { data } = useAppQuery(['section-origin', sectionId], (context) =>
+    getSectionOrigin(context, sectionId),
   );
   if (!data) return null;
   const { source, heading, locator } = data;

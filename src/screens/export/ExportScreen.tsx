@@ -73,7 +73,9 @@ function ExportForm({ corpusId, summary, onExported }: ExportFormProps): ReactEl
     job.run();
   }
 
-  const isDisabled = blocker !== null || currentKey === null || excessCount > 0;
+  // The key loads just after the first frame, in which the button would flash as disabled.
+  const isKeyMissing = currentKey === null && !keyQuery.isPending;
+  const isDisabled = blocker !== null || isKeyMissing || excessCount > 0;
   return (
     <Screen
       title="Export"

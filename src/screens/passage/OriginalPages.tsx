@@ -13,7 +13,7 @@ import { Text } from '../../ui/Text';
 import { MIN_TARGET_SIZE, SPACING } from '../../ui/theme/metrics';
 import { useColors } from '../../ui/theme/theme';
 import { renderSourcePages } from '../../use-cases/passage/render-source-pages';
-import { useAppQuery } from '../shared/use-app-query';
+import { useAsyncAppQuery } from '../shared/use-app-query';
 import { ZoomablePage } from './ZoomablePage';
 
 // Covers almost every chunk in one request, and bounds the memory that a merged chunk of many pages takes.
@@ -35,7 +35,7 @@ export function OriginalPages({ sourceId, regions }: OriginalPagesProps): ReactE
     sourceId,
     pages: passagePages.slice(requestStartIndex, requestStartIndex + PAGES_PER_REQUEST),
   };
-  const pagesQuery = useAppQuery(['source-pages', request], (context, signal) =>
+  const pagesQuery = useAsyncAppQuery(['source-pages', request], (context, signal) =>
     renderSourcePages(context, request, { signal }),
   );
 

@@ -32,9 +32,7 @@ export function PassageScreen({ chunkId, query, mode }: PassageScreenProps): Rea
   const margin = useScreenMargin();
   const copyText = useCopyText();
   const [view, setView] = useState<'text' | 'page'>('text');
-  const passageQuery = useAppQuery(['passage', chunkId], (context) => getPassage(context, chunkId), {
-    keepsPreviousData: true,
-  });
+  const passageQuery = useAppQuery(['passage', chunkId], (context) => getPassage(context, chunkId));
   if (!passageQuery.isSuccess) return <QueryFallback query={passageQuery} title={TITLE} />;
 
   const passage = passageQuery.data;
@@ -45,6 +43,7 @@ export function PassageScreen({ chunkId, query, mode }: PassageScreenProps): Rea
   return (
     <Screen
       title={TITLE}
+      hasHorizontalGestures={isPageShown}
       footer={
         <>
           {!isPageShown && <PassageWeightRow passage={passage} />}

@@ -1,9 +1,9 @@
 import type { UseQueryResult } from '@tanstack/react-query';
 import { runSavedChecks, type CheckResult } from '../../use-cases/saved-checks/run-saved-checks';
-import { useAppQuery } from '../shared/use-app-query';
+import { useAsyncAppQuery } from '../shared/use-app-query';
 
 export function useCheckResults(corpusId: string): UseQueryResult<CheckResult[]> {
-  return useAppQuery(['saved-checks', corpusId], (context, signal) =>
+  return useAsyncAppQuery(['saved-checks', corpusId], (context, signal) =>
     runSavedChecks(context, corpusId, { signal }),
   );
 }

@@ -8,10 +8,10 @@ import { IconTile } from '../../ui/IconTile';
 import { Row } from '../../ui/Row';
 import { SectionHeader } from '../../ui/SectionHeader';
 import { measureStorage } from '../../use-cases/settings/measure-storage';
-import { useAppQuery } from '../shared/use-app-query';
+import { useAsyncAppQuery } from '../shared/use-app-query';
 
 export function AboutSection(): ReactElement {
-  const { data: storedByteCount } = useAppQuery(['storage'], measureStorage);
+  const { data: storedByteCount } = useAsyncAppQuery(['storage'], measureStorage);
   return (
     <>
       <SectionHeader title="About" />

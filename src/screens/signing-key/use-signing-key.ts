@@ -7,10 +7,10 @@ import {
   type SigningKeyState,
 } from '../../use-cases/keys/signing-keys';
 import { useAppMutation } from '../shared/use-app-mutation';
-import { useAppQuery } from '../shared/use-app-query';
+import { useAsyncAppQuery } from '../shared/use-app-query';
 
 export function useSigningKeyState(): UseQueryResult<SigningKeyState> {
-  return useAppQuery(['signing-key'], getSigningKeyState);
+  return useAsyncAppQuery(['signing-key'], getSigningKeyState);
 }
 
 /** Returns a function that asks for confirmation and then replaces the signing key. */
