@@ -9,6 +9,7 @@ import { formatCount } from '../../ui/format';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
+import { useCompactLayout } from '../../ui/use-compact-layout';
 import { CollapseButton, TreeItem } from '../section-tree/TreeItem';
 import type { SectionTree } from '../section-tree/use-section-tree';
 import type { ExtractionDraft } from './use-extraction-draft';
@@ -28,6 +29,7 @@ interface ExtractionRowProps {
 }
 
 export function ExtractionRow({ draft, tree, row }: ExtractionRowProps): ReactElement {
+  const isCompact = useCompactLayout();
   const { sections, uncheckedKeys } = draft;
   const { key, heading, locator, previewText, noiseKind } = sections[row.index];
   const subtreeIndexes = getSubtreeIndexes(sections, row.index);
@@ -52,12 +54,12 @@ export function ExtractionRow({ draft, tree, row }: ExtractionRowProps): ReactEl
       >
         <CheckMark state={checkState} />
         <View style={styles.texts}>
-          <View style={styles.titleLine}>
+          <View style={!isCompact && styles.titleLine}>
             <Text
               preset="rowTitle"
               color={isChecked ? 'text' : 'textSecondary'}
-              numberOfLines={2}
-              style={styles.heading}
+              numberOfLines={3}
+              style={!isCompact && styles.heading}
             >
               {heading}
             </Text>
@@ -91,8 +93,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.md,
   },
   texts: { flex: 1, gap: 2 },
-  titleLine: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'baseline', columnGap: SPACING.sm },
-  // A long heading sends the locator to the next line.
-  heading: { flexGrow: 1, flexShrink: 1 },
+  titleLine: { flexDirection: 'row', alignItems: 'baseline', columnGap: SPACING.sm },
+  heading: { flex: 1 },
   noise: { alignItems: 'flex-start', marginTop: SPACING.xs },
 });

@@ -29,7 +29,7 @@ export function CitationFields({ citation }: { citation: CitationDraft }): React
       <FieldRow label="Title" placeholder="Required" {...getFieldProps('title')} />
       <FieldRow
         label="Authors"
-        placeholder="Separate names with ;"
+        placeholder="Separate with semicolons"
         autoCapitalize="words"
         {...getFieldProps('authors')}
       />
