@@ -11,6 +11,8 @@ interface IconButtonProps {
   color?: ColorName;
   size?: number;
   isDisabled?: boolean;
+  /** The value that the button changes. A screen reader reads it again after each press. */
+  valueText?: string;
   style?: StyleProp<ViewStyle>;
 }
 
@@ -21,10 +23,17 @@ export function IconButton({
   color,
   size = 22,
   isDisabled,
+  valueText,
   style,
 }: IconButtonProps): ReactElement {
   return (
-    <Touchable label={label} onPress={() => onPress()} disabled={isDisabled} style={[styles.button, style]}>
+    <Touchable
+      label={label}
+      aria-valuetext={valueText}
+      onPress={() => onPress()}
+      disabled={isDisabled}
+      style={[styles.button, style]}
+    >
       <Icon icon={icon} color={color} size={size} />
     </Touchable>
   );

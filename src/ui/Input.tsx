@@ -1,5 +1,5 @@
 import type { ReactElement, Ref } from 'react';
-import { TextInput, type TextInputProps } from 'react-native';
+import { Platform, TextInput, type TextInputProps } from 'react-native';
 import { MIN_TARGET_SIZE } from './theme/metrics';
 import { createStyles, useColors } from './theme/theme';
 import { TEXT_PRESETS } from './theme/typography';
@@ -17,6 +17,8 @@ export function Input({ label, style, ...inputProps }: InputProps): ReactElement
     <TextInput
       aria-label={label}
       placeholderTextColor={colors.textSecondary}
+      // iOS takes the cursor's color from this and lightens it for the selection. Android uses it unchanged.
+      selectionColor={Platform.OS === 'ios' ? colors.accent : colors.highlight}
       cursorColor={colors.accent}
       selectionHandleColor={colors.accent}
       {...inputProps}

@@ -34,18 +34,11 @@ export function Stepper({
         icon={Minus}
         color={color}
         size={17}
+        valueText={valueText}
         isDisabled={value <= range.min}
         onPress={() => onChange(Math.max(range.min, value - range.step))}
       />
-      <Text
-        preset="secondary"
-        isStrong
-        isTabular
-        isCentered
-        color={color}
-        aria-live="polite"
-        style={styles.value}
-      >
+      <Text preset="secondary" isStrong isTabular isCentered color={color} style={styles.value}>
         {valueText}
       </Text>
       <IconButton
@@ -53,6 +46,7 @@ export function Stepper({
         icon={Plus}
         color={color}
         size={17}
+        valueText={valueText}
         isDisabled={value >= range.max}
         onPress={() => onChange(Math.min(range.max, value + range.step))}
       />

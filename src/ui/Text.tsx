@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import type { ReactElement, Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
+import { LiveText } from './LiveText';
 import { isRightToLeft } from './text-direction';
 import type { ColorName } from './theme/colors';
 import { useColors } from './theme/theme';
@@ -15,6 +16,7 @@ interface TextProps extends NativeTextProps {
   isCentered?: boolean;
   /** The text that decides the direction when `children` is not a string. */
   directionText?: string;
+  ref?: Ref<NativeText>;
 }
 
 // A large title is legible long before body text is, and would otherwise break inside words.
@@ -32,8 +34,10 @@ export function Text({
 }: TextProps): ReactElement {
   const colors = useColors();
   const text = directionText ?? textProps.children;
+  const isLive = textProps.role === 'alert' || textProps['aria-live'] === 'polite';
+  const BaseText = isLive ? LiveText : NativeText;
   return (
-    <NativeText
+    <BaseText
       maxFontSizeMultiplier={preset === 'largeTitle' ? LARGE_TITLE_MAX_FONT_SCALE : undefined}
       {...textProps}
       style={[

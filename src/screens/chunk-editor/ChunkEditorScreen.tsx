@@ -17,6 +17,9 @@ import { useSwipeState } from './SwipeableRow';
 import { useChunkDraft } from './use-chunk-draft';
 import { useEditorScroll } from './use-editor-scroll';
 
+// After a jump the rows above have only estimated heights, so scrolling up would shift the text.
+const FOLLOW_VISIBLE_ROW = { disabled: false };
+
 interface ChunkEditorScreenProps {
   sectionId: string;
   /** The chunk to open at. */
@@ -59,6 +62,7 @@ function ChunkEditor({
   return (
     <Screen
       title={section.heading}
+      hasHorizontalGestures
       headerRight={
         <>
           {renderHistoryButton('undo', 'Undo', Undo2)}
@@ -71,6 +75,7 @@ function ChunkEditor({
         ref={listRef}
         data={items}
         initialScrollIndex={initialOrdinal}
+        maintainVisibleContentPosition={FOLLOW_VISIBLE_ROW}
         keyExtractor={(item) => String(item.ordinal)}
         ListFooterComponent={<NextSectionLink section={section} />}
         renderItem={({ item }) => (

@@ -68,8 +68,8 @@ export function EditorFooter({ draft, onJump }: { draft: ChunkDraft; onJump: () 
         />
       )}
       <View style={styles.saveLine}>
-        <View aria-live="polite" style={styles.summary}>
-          <Text isStrong isTabular>
+        <View style={styles.summary}>
+          <Text aria-live="polite" isStrong isTabular>
             {formatCount(chunks.length, 'chunk')}
           </Text>
           <Text preset="caption" isTabular color="textSecondary">

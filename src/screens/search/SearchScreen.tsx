@@ -110,8 +110,7 @@ function SearchFormScreen({
         />
       }
     >
-      {/* The key starts each query's results at the top. */}
-      <ScrollBody key={search.data?.query} gap={SPACING.md}>
+      <ScrollBody contentKey={search.data?.query} gap={SPACING.md}>
         <SegmentedControl
           label="Search mode"
           options={MODE_OPTIONS}

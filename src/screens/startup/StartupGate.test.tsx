@@ -1,10 +1,13 @@
-import { render, screen } from '@testing-library/react-native';
+import { render, screen, waitFor } from '@testing-library/react-native';
+import * as SplashScreen from 'expo-splash-screen';
 import { Text } from 'react-native';
 import { createTestContext } from '../../../test/fixtures/seed-corpus';
 import { press } from '../../../test/support/render-app';
 import { AppError } from '../../domain/errors/app-error';
 import { PlatformProviders } from './PlatformProviders';
 import { StartupGate } from './StartupGate';
+
+jest.mock('expo-splash-screen', () => ({ preventAutoHideAsync: jest.fn(), hide: jest.fn() }));
 
 function renderGate(createContext) {
   render(
@@ -34,4 +37,16 @@ it('starts again after a failure', async () => {
   await press('Try again');
 
   expect(await screen.findByText('Ready')).toBeOnTheScreen();
+});
+
+it.each([
+  ['has finished', createTestContext],
+  ['has failed', () => Promise.reject(new Error('SQLITE_BUSY'))],
+  ['is slow', () => new Promise(() => {})],
+])('hides the splash screen when startup %s', async (_description, createContext) => {
+  jest.mocked(SplashScreen.hide).mockClear();
+
+  renderGate(createContext);
+
+  await waitFor(() => expect(SplashScreen.hide).toHaveBeenCalled());
 });

@@ -1,4 +1,5 @@
 import { useFonts } from 'expo-font';
+import * as SplashScreen from 'expo-splash-screen';
 import { useEffect, useState, type ReactElement, type ReactNode } from 'react';
 import { ActivityIndicator } from 'react-native';
 import { CoverIllustration } from '../../ui/CoverIllustration';
@@ -10,6 +11,12 @@ import { AppContextProvider } from '../shared/AppContextProvider';
 import { FailureScreen } from './FailureScreen';
 import { FullScreenMessage } from './FullScreenMessage';
 
+// A startup that takes longer, such as one that migrates the database, shows its progress.
+const MAX_SPLASH_DURATION_MS = 1000;
+
+// The splash screen would otherwise give way to the first frame, which is blank.
+void SplashScreen.preventAutoHideAsync();
+
 type StartupState =
   { status: 'starting' } | { status: 'failed'; error: unknown } | { status: 'ready'; context: AppContext };
 
@@ -19,9 +26,10 @@ interface StartupGateProps {
 }
 
 /** Renders `children` once the fonts are loaded and `createContext` has resolved. */
-export function StartupGate({ createContext, children }: StartupGateProps): ReactElement {
+export function StartupGate({ createContext, children }: StartupGateProps): ReactElement | null {
   const colors = useColors();
   const [areFontsLoaded, fontError] = useFonts(FONT_FILES);
+  const areFontsLoading = !areFontsLoaded && !fontError;
   const [state, setState] = useState<StartupState>({ status: 'starting' });
 
   useEffect(() => {
@@ -32,7 +40,13 @@ export function StartupGate({ createContext, children }: StartupGateProps): Reac
     );
   }, [createContext, state.status]);
 
-  if (!areFontsLoaded && !fontError) return <FullScreenMessage>{null}</FullScreenMessage>;
+  useEffect(() => {
+    if (areFontsLoading) return;
+    const timer = setTimeout(SplashScreen.hide, state.status === 'starting' ? MAX_SPLASH_DURATION_MS : 0);
+    return () => clearTimeout(timer);
+  }, [areFontsLoading, state.status]);
+
+  if (areFontsLoading) return null;
   switch (state.status) {
     case 'starting':
       return (

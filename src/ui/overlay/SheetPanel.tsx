@@ -1,5 +1,12 @@
-import { useEffect, useEffectEvent, type ReactElement, type ReactNode } from 'react';
-import { BackHandler, Keyboard, Pressable, StyleSheet, View } from 'react-native';
+import { useEffect, useEffectEvent, useRef, type ReactElement, type ReactNode } from 'react';
+import {
+  AccessibilityInfo,
+  BackHandler,
+  Pressable,
+  StyleSheet,
+  View,
+  type Text as NativeText,
+} from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import Animated, {
@@ -47,11 +54,18 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetPanelPro
   });
   useEffect(() => {
     const subscription = BackHandler.addEventListener('hardwareBackPress', () => handleBackPress());
-    return () => {
-      subscription.remove();
-      Keyboard.dismiss();
-    };
+    return () => subscription.remove();
   }, []);
+
+  // A screen reader's focus would otherwise stay on the hidden control that opened the sheet.
+  const titleRef = useRef<NativeText>(null);
+  useEffect(() => {
+    if (isCovered) return;
+    const timer = setTimeout(() => {
+      if (titleRef.current) AccessibilityInfo.sendAccessibilityEvent(titleRef.current, 'focus');
+    }, MOTION_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isCovered]);
 
   return (
     <View
@@ -60,6 +74,8 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetPanelPro
       aria-modal={!isCovered}
       aria-hidden={isCovered}
       onAccessibilityEscape={onClose}
+      // A flattened view would not receive the escape gesture.
+      collapsable={false}
       style={StyleSheet.absoluteFill}
     >
       <Animated.View
@@ -67,27 +83,28 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetPanelPro
         exiting={FadeOut.duration(MOTION_DURATION_MS)}
         style={styles.backdrop}
       />
-      <KeyboardAvoidingView
-        behavior="padding"
-        keyboardVerticalOffset={-bottom}
-        style={[styles.frame, { paddingTop: top + SPACING.xxl }]}
+      {/* An entering animation ends at the frame it started with, so it moves a view whose frame is constant. */}
+      <Animated.View
+        entering={SlideInDown.duration(MOTION_DURATION_MS)}
+        exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
+        style={StyleSheet.absoluteFill}
       >
-        <Pressable
-          role="button"
-          aria-label="Dismiss"
-          onPress={() => onClose()}
-          style={StyleSheet.absoluteFill}
-        />
-        <Animated.View
-          entering={SlideInDown.duration(MOTION_DURATION_MS)}
-          exiting={SlideOutDown.duration(MOTION_DURATION_MS)}
-          style={styles.slide}
+        <KeyboardAvoidingView
+          behavior="padding"
+          keyboardVerticalOffset={-bottom}
+          style={[styles.frame, { paddingTop: top + SPACING.xxl }]}
         >
+          <Pressable
+            role="button"
+            aria-label="Dismiss"
+            onPress={() => onClose()}
+            style={StyleSheet.absoluteFill}
+          />
           <Animated.View style={[styles.panel, { paddingBottom: bottom + SPACING.lg }, dragStyle]}>
             <GestureDetector gesture={dragGesture}>
               <View collapsable={false} style={styles.header}>
                 <View style={styles.handle} />
-                <Text role="heading" preset="title" numberOfLines={3}>
+                <Text ref={titleRef} role="heading" preset="title" numberOfLines={3}>
                   {title}
                 </Text>
                 {subtitle !== undefined && (
@@ -99,8 +116,8 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetPanelPro
             </GestureDetector>
             {children}
           </Animated.View>
-        </Animated.View>
-      </KeyboardAvoidingView>
+        </KeyboardAvoidingView>
+      </Animated.View>
     </View>
   );
 }
@@ -108,8 +125,9 @@ export function SheetPanel({ title, subtitle, onClose, children }: SheetPanelPro
 const useStyles = createStyles((colors) => ({
   backdrop: { position: 'absolute', inset: 0, backgroundColor: colors.backdrop },
   frame: { flex: 1, alignItems: 'center', justifyContent: 'flex-end' },
-  slide: { width: '100%', maxWidth: MAX_CONTENT_WIDTH, flexShrink: 1 },
   panel: {
+    width: '100%',
+    maxWidth: MAX_CONTENT_WIDTH,
     flexShrink: 1,
     paddingHorizontal: SCREEN_MARGIN,
     borderTopLeftRadius: RADIUS.sheet,

@@ -15,6 +15,8 @@ interface ScreenProps {
   title: string;
   /** The content shows the title, so the header shows it only after scrolling. */
   hasLargeTitle?: boolean;
+  /** The content is dragged sideways, so only the screen's edge starts the back gesture of iOS 26. */
+  hasHorizontalGestures?: boolean;
   headerRight?: ReactNode;
   /** Pinned to the bottom, above the keyboard. */
   footer?: ReactNode;
@@ -25,6 +27,7 @@ interface ScreenProps {
 export function Screen({
   title,
   hasLargeTitle = false,
+  hasHorizontalGestures = false,
   headerRight,
   footer,
   children,
@@ -40,6 +43,7 @@ export function Screen({
     () => ({
       title,
       headerTitle: hasLargeTitle && !isScrolled ? '' : title,
+      fullScreenGestureEnabled: hasHorizontalGestures ? false : undefined,
       headerRight: headerRight
         ? () => (
             <View testID="header-actions" style={styles.headerRight}>
@@ -48,7 +52,7 @@ export function Screen({
           )
         : undefined,
     }),
-    [title, hasLargeTitle, isScrolled, headerRight, styles],
+    [title, hasLargeTitle, hasHorizontalGestures, isScrolled, headerRight, styles],
   );
   const contextValue = useMemo(
     () => ({
