@@ -20,10 +20,11 @@ const WORD_VECTORS_LICENCE: Licence = {
   ],
 };
 
-/** Removes hard line wraps, so that the text reflows on a phone. */
+/** Removes comment markers and hard line wraps, so that the text reflows on a phone. */
 function splitParagraphs(text: string): string[] {
   return text
-    .split(/\n\s*\n/)
+    .replace(/^\/\//gm, '')
+    .split(/\n\s*\n|\n(?= *\d\. )/)
     .map((paragraph) => paragraph.replace(/\s+/g, ' ').trim())
     .filter(Boolean);
 }

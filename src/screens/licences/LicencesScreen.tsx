@@ -1,13 +1,16 @@
 import { useState, type ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 import licences from '../../../assets/licences.json';
 import { Button } from '../../ui/Button';
 import { GroupedItem } from '../../ui/Card';
-import { Sheet, SheetBody } from '../../ui/overlay/Sheet';
+import { Sheet } from '../../ui/overlay/Sheet';
+import { SheetList } from '../../ui/overlay/SheetList';
 import { Row } from '../../ui/Row';
 import { List } from '../../ui/screen/List';
 import { PageTitle } from '../../ui/screen/PageTitle';
 import { Screen } from '../../ui/screen/Screen';
 import { Text } from '../../ui/Text';
+import { SPACING } from '../../ui/theme/metrics';
 
 export function LicencesScreen(): ReactElement {
   const [selected, setSelected] = useState<(typeof licences)[number]>();
@@ -34,13 +37,26 @@ export function LicencesScreen(): ReactElement {
       />
       {selected && (
         <Sheet isVisible title={selected.name} subtitle={selected.licence} onClose={closeSheet}>
-          <SheetBody footer={<Button label="Done" variant="muted" onPress={closeSheet} />}>
-            <Text preset="caption" selectable>
-              {selected.paragraphs.join('\n\n')}
-            </Text>
-          </SheetBody>
+          {/* iOS draws nothing for one Text that is many screens tall. */}
+          <SheetList
+            items={selected.paragraphs}
+            getKey={(_paragraph, index) => String(index)}
+            hasDividers={false}
+            renderRow={(paragraph, index) => (
+              <Text preset="caption" style={[styles.paragraph, index === 0 && styles.firstParagraph]}>
+                {paragraph}
+              </Text>
+            )}
+          />
+          <Button label="Done" variant="muted" onPress={closeSheet} style={styles.button} />
         </Sheet>
       )}
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  paragraph: { paddingHorizontal: SPACING.lg, paddingBottom: SPACING.lg },
+  firstParagraph: { paddingTop: SPACING.lg },
+  button: { marginTop: SPACING.lg },
+});
