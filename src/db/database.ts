@@ -7,20 +7,44 @@ import { AppError } from '../domain/errors/app-error';
 import migrations from './migrations/migrations';
 import type { SqliteClient } from './sqlite-client';
 
-export type Database = BaseSQLiteDatabase<'sync', { changes: number; lastInsertRowId: number }>;
+export type Database = BaseSQLiteDatabase<'sync', { changes: number; lastInsertRowId: number }> & {
+  $client: SqliteClient;
+};
+
+const CONNECTION_PRAGMAS = [
+  // A commit syncs one file once, whereas a rollback journal takes three syncs.
+  'journal_mode = WAL',
+  // NORMAL could lose a committed export on power loss, and its version number would be signed again.
+  'synchronous = FULL',
+  // Bytes. Shrinks the log again after a large transaction.
+  'journal_size_limit = 8000000',
+  // Negative values are KiB. The default of 2 MB cannot hold one source's transaction.
+  'cache_size = -16000',
+  // Overwrites deleted rows, so that deleted text does not remain in the file.
+  'secure_delete = ON',
+];
 
 export async function openDatabase(client: SqliteClient): Promise<Database> {
   // The driver's type names the whole SQLiteDatabase class, but it calls only prepareSync.
   const database = drizzle(client as SQLiteDatabase);
+  for (const pragma of CONNECTION_PRAGMAS) client.prepareSync(`PRAGMA ${pragma}`).executeSync([]);
   // A migration that rebuilds a table would cascade into its children with foreign keys on.
   database.run(sql`PRAGMA foreign_keys = OFF`);
   await migrate(database, migrations).catch((error: unknown) => {
     throw unwrapDriverError(error);
   });
   database.run(sql`PRAGMA foreign_keys = ON`);
-  // Overwrites deleted rows, so that deleted text does not remain in the file.
-  database.get(sql`PRAGMA secure_delete = ON`);
+  truncateWriteAheadLog(database);
   return database;
+}
+
+/** Call after a transaction that deletes a source's text, because the log keeps earlier versions of its pages. */
+export function truncateWriteAheadLog(database: Database): void {
+  try {
+    database.run(sql`PRAGMA wal_checkpoint(TRUNCATE)`);
+  } catch {
+    // A checkpoint can need free space. The transaction is committed, and the next startup truncates the log.
+  }
 }
 
 /**

@@ -56,7 +56,7 @@ describe('the database, the stored files, a bundle and a backup', () => {
   it('hold the text of a corpus while it exists', async () => {
     await createPublishedCorpus();
 
-    expect(findFilesContaining(RARE_WORD)).toContain('library.db');
+    expect(findFilesContaining(RARE_WORD)).toContain('library.db-wal');
   });
 
   it('hold none of the text of a deleted corpus', async () => {

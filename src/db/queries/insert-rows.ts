@@ -1,10 +1,11 @@
-import { getTableColumns, sql } from 'drizzle-orm';
-import type { SQLiteInsertValue, SQLiteTable } from 'drizzle-orm/sqlite-core';
+import { getTableColumns, getTableName } from 'drizzle-orm';
+import type { SQLiteTable } from 'drizzle-orm/sqlite-core';
 import type { Database } from '../database';
+import type { SqliteValue } from '../sqlite-client';
 
 /**
- * Inserts `rows`, which must all have the same keys, through one prepared statement. drizzle's multi-row
- * insert builds SQL for every value, which is several times slower and can exceed SQLite's variable limit.
+ * Inserts `rows`, which must all have the same keys, through one prepared statement of the client. drizzle
+ * inspects every value of an insert, which without a JIT takes longer than SQLite does to store it.
  */
 export function insertRows<Table extends SQLiteTable>(
   database: Database,
@@ -13,16 +14,16 @@ export function insertRows<Table extends SQLiteTable>(
 ): void {
   if (rows.length === 0) return;
   const columns = getTableColumns(table);
-  const keys = Object.keys(rows[0]).filter((key) => key in columns);
-  // A placeholder wrapped in sql`` skips the column's encoder, which drizzle would also apply to null.
-  const placeholders = Object.fromEntries(keys.map((key) => [key, sql`${sql.placeholder(key)}`]));
-  const statement = database
-    .insert(table)
-    .values(placeholders as SQLiteInsertValue<Table>)
-    .prepare();
-  const values: Record<string, unknown> = {};
+  const keys = Object.keys(columns).filter((key) => key in rows[0]);
+  const columnNames = keys.map((key) => `"${columns[key].name}"`).join(', ');
+  const placeholders = keys.map(() => '?').join(', ');
+  const statement = database.$client.prepareSync(
+    `insert into "${getTableName(table)}" (${columnNames}) values (${placeholders})`,
+  );
+
   for (const row of rows as readonly Record<string, unknown>[]) {
-    for (const key of keys) values[key] = row[key] == null ? null : columns[key].mapToDriverValue(row[key]);
-    statement.run(values);
+    const parameters = keys.map((key) => (row[key] == null ? null : columns[key].mapToDriverValue(row[key])));
+    // drizzle types a column's driver value as unknown.
+    statement.executeSync(parameters as SqliteValue[]);
   }
 }

@@ -1,4 +1,4 @@
-import { runTransaction } from '../../db/database';
+import { runTransaction, truncateWriteAheadLog } from '../../db/database';
 import { markCorpusEdited } from '../../db/queries/change-tracking';
 import { insertRows } from '../../db/queries/insert-rows';
 import { purgeDeletedKeywords } from '../../db/queries/keyword-index';
@@ -105,7 +105,7 @@ export async function saveParsedSource(
     throw new AppError('no-text-selected', `The checked sections of source "${sourceId}" have no paragraphs`);
   }
 
-  runTransaction(database, () => {
+  const hasReplacedChunks = runTransaction(database, () => {
     if (!isSameChunkRange(corpus, getCorpus(database, getSource(database, sourceId).corpusId))) {
       throw new AppError(
         'corpus-changed',
@@ -131,7 +131,9 @@ export async function saveParsedSource(
     updateSourceRow(database, sourceId, { status: 'chunked', errorMessage: null });
     markCorpusEdited(database, corpus.id);
     if (previousChunkCount > 0) purgeDeletedKeywords(database);
+    return previousChunkCount > 0;
   });
+  if (hasReplacedChunks) truncateWriteAheadLog(database);
   context.searchCache.clear();
   return { chunkCount: rows.chunks.length };
 }
