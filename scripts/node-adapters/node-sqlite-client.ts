@@ -4,7 +4,10 @@ import { createSqliteClient } from '../../src/platform/sqlite-driver';
 
 /** `databasePath` may be ":memory:". */
 export function createNodeSqliteClient(databasePath: string): SqliteClient {
-  const database = new BetterSqlite3(databasePath);
+  return wrapBetterSqlite(new BetterSqlite3(databasePath));
+}
+
+export function wrapBetterSqlite(database: BetterSqlite3.Database): SqliteClient {
   // SQLite's own default, which better-sqlite3 changes and expo-sqlite keeps.
   database.pragma('foreign_keys = OFF');
 

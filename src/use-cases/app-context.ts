@@ -9,6 +9,8 @@ export interface AppContext extends Services {
   database: Database;
   /** Serializes exports, backups, restores and key changes, which read or extend the version chain. */
   publishingMutex: Mutex;
+  /** Serializes the purges of hidden corpora, so that a restore can wait for that of the same corpus. */
+  purgeMutex: Mutex;
   searchCache: SearchCache;
   sourceContentCache: SourceContentCache;
 }
@@ -18,6 +20,7 @@ export async function createAppContext(services: Services): Promise<AppContext> 
     ...services,
     database: await openDatabase(services.sqliteClient),
     publishingMutex: new Mutex(),
+    purgeMutex: new Mutex(),
     searchCache: new SearchCache(),
     sourceContentCache: new SourceContentCache(),
   };

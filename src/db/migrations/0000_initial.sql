@@ -85,7 +85,7 @@ CREATE TABLE `signing_keys` (
 	`origin` text NOT NULL
 );
 --> statement-breakpoint
-CREATE TABLE `unfinished_restores` (
+CREATE TABLE `hidden_corpora` (
 	`corpusId` text PRIMARY KEY NOT NULL,
 	FOREIGN KEY (`corpusId`) REFERENCES `corpora`(`id`) ON UPDATE no action ON DELETE cascade
 );

@@ -1,10 +1,10 @@
-import { and, desc, eq, getTableColumns, inArray, lte, max, notInArray, sql } from 'drizzle-orm';
+import { and, desc, eq, getTableColumns, inArray, lte, max, sql } from 'drizzle-orm';
 import type { Database } from '../database';
 import { chunks } from '../schema/chunks';
 import { corpora, type Corpus } from '../schema/corpora';
 import { corpusExports } from '../schema/exports';
-import { unfinishedRestores } from '../schema/restores';
 import { sources, type Source } from '../schema/sources';
+import { isCorpusVisible } from './hidden-corpora';
 
 export interface CorpusTotals extends Corpus {
   sourceCount: number;
@@ -16,7 +16,7 @@ export interface CorpusTotals extends Corpus {
 
 export type SourceCoverFields = Pick<Source, 'id' | 'corpusId' | 'title' | 'sha256' | 'coverPath'>;
 
-/** Returns every corpus with its counts, most recently edited first, except one that is being restored. */
+/** Returns every visible corpus with its counts, most recently edited first. */
 export function listCorpusTotals(database: Database): CorpusTotals[] {
   const isCorpusChunk = eq(chunks.corpusId, corpora.id);
   const lastVersion = database
@@ -35,7 +35,7 @@ export function listCorpusTotals(database: Database): CorpusTotals[] {
       lastExportedVersion: sql<number | null>`${lastVersion}`,
     })
     .from(corpora)
-    .where(notInArray(corpora.id, database.select().from(unfinishedRestores)))
+    .where(isCorpusVisible(database))
     .orderBy(desc(corpora.updatedAt))
     .all();
 }

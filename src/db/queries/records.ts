@@ -1,9 +1,10 @@
-import { eq } from 'drizzle-orm';
+import { and, eq } from 'drizzle-orm';
 import { AppError } from '../../domain/errors/app-error';
 import type { Database } from '../database';
 import { corpora, type Corpus } from '../schema/corpora';
 import { sections, type Section } from '../schema/sections';
 import { sources, type Source } from '../schema/sources';
+import { isCorpusVisible } from './hidden-corpora';
 
 /** Returns `row`, or throws `not-found` if the query matched nothing. */
 export function requireRow<Row>(row: Row | undefined, entityName: string, id: string): Row {
@@ -11,8 +12,13 @@ export function requireRow<Row>(row: Row | undefined, entityName: string, id: st
   return row;
 }
 
+/** A corpus that is being restored or deleted is not found. */
 export function findCorpus(database: Database, corpusId: string): Corpus | undefined {
-  return database.select().from(corpora).where(eq(corpora.id, corpusId)).get();
+  return database
+    .select()
+    .from(corpora)
+    .where(and(eq(corpora.id, corpusId), isCorpusVisible(database)))
+    .get();
 }
 
 export function getCorpus(database: Database, corpusId: string): Corpus {

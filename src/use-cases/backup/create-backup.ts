@@ -106,6 +106,13 @@ export function createBackup(
         createdAt,
       );
     });
+    try {
+      assertCorpusUnchanged(context.database, corpus);
+    } catch (error) {
+      // A deletion that ran while the file was being moved has not removed this copy of its text.
+      await deleteBackupFile(context);
+      throw error;
+    }
     return backup;
   });
 }

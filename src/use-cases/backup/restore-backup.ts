@@ -2,12 +2,8 @@ import { runTransaction, type Database } from '../../db/database';
 import { refreshSourceStatuses } from '../../db/queries/change-tracking';
 import { countCorpusChunks } from '../../db/queries/chunk-counts';
 import { insertCorpusRow } from '../../db/queries/corpus-rows';
+import { hideCorpus, listHiddenCorpusIds, revealCorpus } from '../../db/queries/hidden-corpora';
 import { findCorpus } from '../../db/queries/records';
-import {
-  listUnfinishedRestores,
-  markRestoreFinished,
-  markRestoreStarted,
-} from '../../db/queries/restore-rows';
 import { insertSavedCheck } from '../../db/queries/saved-checks';
 import { addImportedKeys } from '../../db/queries/signing-keys';
 import type { Corpus } from '../../db/schema/corpora';
@@ -16,12 +12,12 @@ import { ContentChecker } from '../../domain/backup/content-checker';
 import type { ByteSource } from '../../domain/byte-source';
 import { AppError, hasErrorCode } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
+import { purgeHiddenCorpora } from '../corpora/purge-hidden-corpora';
 import { assertFreeSpace } from '../files/free-space';
-import { createPathWithRows } from '../files/file-transactions';
+import { createPathsWithRows } from '../files/file-transactions';
 import { getCorpusDirectory } from '../files/storage-paths';
 import type { JobOptions } from '../jobs/job';
 import { openBackup, type BackupReader } from './backup-reader';
-import { discardUnfinishedRestores } from './discard-unfinished-restores';
 import { restoreExport, restoreSource } from './restore-records';
 
 export interface RestoredCorpus {
@@ -45,7 +41,7 @@ function startRestore(database: Database, { corpus, createdAt }: BackupManifest)
       updatedAt: new Date(corpus.updatedAt),
       lastBackupAt: new Date(createdAt),
     });
-    markRestoreStarted(database, corpus.id);
+    hideCorpus(database, corpus.id);
   });
 }
 
@@ -66,7 +62,7 @@ function finishRestore(database: Database, manifest: BackupManifest): RestoredCo
     manifest.publicKeys.map((key) => ({ ...key, createdAt: new Date(key.createdAt) })),
   );
   refreshSourceStatuses(database, corpusId);
-  markRestoreFinished(database, corpusId);
+  revealCorpus(database, corpusId);
   return {
     corpusId,
     backupTime: new Date(manifest.createdAt),
@@ -74,24 +70,27 @@ function finishRestore(database: Database, manifest: BackupManifest): RestoredCo
   };
 }
 
+function assertCorpusAbsent(database: Database, corpusId: string): void {
+  const existingCorpus = findCorpus(database, corpusId);
+  if (existingCorpus) throw new CorpusExistsError(existingCorpus);
+  if (listHiddenCorpusIds(database).includes(corpusId)) {
+    throw new AppError('not-enough-space', `The hidden corpus "${corpusId}" could not be purged`);
+  }
+}
+
 async function restoreCorpus(context: AppContext, reader: BackupReader): Promise<RestoredCorpus> {
   const { database } = context;
   const { manifest } = reader;
-  const existingCorpus = findCorpus(database, manifest.corpus.id);
-  if (existingCorpus && listUnfinishedRestores(database).includes(existingCorpus.id)) {
-    throw new AppError(
-      'not-enough-space',
-      `An earlier restore of "${existingCorpus.id}" could not be deleted`,
-    );
-  }
-  if (existingCorpus) throw new CorpusExistsError(existingCorpus);
+  await purgeHiddenCorpora(context);
+  // The last step of a purge deletes the directory that this restore is about to fill.
+  await context.purgeMutex.runExclusive(() => assertCorpusAbsent(database, manifest.corpus.id));
   await assertFreeSpace(context, reader.byteCount);
 
   startRestore(database, manifest);
   context.searchCache.clear();
-  return createPathWithRows(
+  return createPathsWithRows(
     context,
-    getCorpusDirectory(manifest.corpus.id),
+    [getCorpusDirectory(manifest.corpus.id)],
     () => restoreEntries(context, reader),
     () => finishRestore(database, manifest),
   );
@@ -112,11 +111,10 @@ export function restoreBackup(
   options: JobOptions = {},
 ): Promise<RestoredCorpus> {
   return context.publishingMutex.runExclusive(async () => {
-    await discardUnfinishedRestores(context);
     try {
       return await restoreCorpus(context, await openBackup(context.crypto, file, options));
     } catch (error) {
-      await discardUnfinishedRestores(context);
+      await purgeHiddenCorpora(context);
       throw isDamagedContentError(error)
         ? new AppError('backup-damaged', error.message, { cause: error })
         : error;

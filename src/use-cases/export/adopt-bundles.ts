@@ -11,7 +11,7 @@ import type { Checkpoint } from '../../domain/checkpoint';
 import type { AppContext } from '../app-context';
 import { assertFreeSpace } from '../files/free-space';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
-import { commitBundle, stageBundle, type StagedBundle } from './bundle-file';
+import { commitBundles, stageBundle, type StagedBundle } from './bundle-file';
 
 interface Candidate extends StagedBundle {
   manifests: SourceManifest[];
@@ -36,8 +36,9 @@ export async function adoptBundles(
         candidates.push(await stageCandidate(context, corpusId, file, checkpoint));
       }
       const newCandidates = selectNewCandidates(context, corpusId, candidates);
-      // Newest first: if this is interrupted, nextVersion is already above every supplied version.
-      for (const candidate of newCandidates) await commitCandidate(context, candidate);
+      await commitBundles(context, newCandidates, () => {
+        for (const candidate of newCandidates) insertCandidate(context, candidate);
+      });
       return newCandidates.map((candidate) => candidate.row);
     } finally {
       for (const { temporaryPath } of candidates) await context.fileStore.deletePath(temporaryPath);
@@ -90,12 +91,8 @@ function getSourceId(manifest: SourceManifest): string {
   return manifest.sourceId;
 }
 
-async function commitCandidate(context: AppContext, candidate: Candidate): Promise<void> {
-  const { database } = context;
-  const { row, manifests, publicKey } = candidate;
-  await commitBundle(context, candidate, () => {
-    getCorpus(database, row.corpusId);
-    addImportedKeys(database, [{ fingerprint: row.keyFingerprint, publicKey, createdAt: row.createdAt }]);
-    insertExport(database, row, manifests);
-  });
+function insertCandidate({ database }: AppContext, { row, manifests, publicKey }: Candidate): void {
+  getCorpus(database, row.corpusId);
+  addImportedKeys(database, [{ fingerprint: row.keyFingerprint, publicKey, createdAt: row.createdAt }]);
+  insertExport(database, row, manifests);
 }

@@ -4,7 +4,7 @@ import { getBundleFileParts, type UnsignedBundle } from '../../domain/bundle/can
 import type { Checkpoint } from '../../domain/checkpoint';
 import { AppError } from '../../domain/errors/app-error';
 import type { AppContext } from '../app-context';
-import { createPathWithRows } from '../files/file-transactions';
+import { createPathsWithRows } from '../files/file-transactions';
 import { getBundlePath } from '../files/storage-paths';
 import { writeTemporaryFile } from '../files/temporary-file';
 
@@ -101,17 +101,21 @@ async function hashStoredFile(
   return hasher.digestHex();
 }
 
-/** Renames the staged file and runs `writeRows` in a transaction, or does neither and deletes the file. */
-export async function commitBundle(
+/** Renames the staged files and runs `writeRows` in a transaction, or does neither and deletes the files. */
+export async function commitBundles(
   context: AppContext,
-  { temporaryPath, row }: StagedBundle,
+  bundles: readonly StagedBundle[],
   writeRows: () => void,
 ): Promise<void> {
+  async function moveFiles(): Promise<void> {
+    for (const { temporaryPath, row } of bundles)
+      await context.fileStore.moveFile(temporaryPath, row.filePath);
+  }
   try {
-    const moveFile = (): Promise<void> => context.fileStore.moveFile(temporaryPath, row.filePath);
-    await createPathWithRows(context, row.filePath, moveFile, writeRows);
+    const paths = bundles.map(({ row }) => row.filePath);
+    await createPathsWithRows(context, paths, moveFiles, writeRows);
   } catch (error) {
-    await context.fileStore.deletePath(temporaryPath);
+    for (const { temporaryPath } of bundles) await context.fileStore.deletePath(temporaryPath);
     throw error;
   }
 }

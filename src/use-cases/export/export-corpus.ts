@@ -20,7 +20,7 @@ import { assertFreeSpace } from '../files/free-space';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 import type { KeyPair } from '../keys/signing-key-secret';
 import { readOrCreateFirstKeyPair } from '../keys/signing-keys';
-import { commitBundle, stageBundle } from './bundle-file';
+import { commitBundles, stageBundle } from './bundle-file';
 import { createExportPlan, findExportBlocker, type ExportPlan } from './export-plan';
 import { measureCorpus, serializeCorpus, type SerializationJob } from './serialize-corpus';
 
@@ -85,7 +85,7 @@ export async function exportCorpus(
     const staged = await stageBundle(context, corpusId, bundle, checkpoint, (fraction) =>
       reportProgress('writing', fraction),
     );
-    await commitBundle(context, staged, () => {
+    await commitBundles(context, [staged], () => {
       assertCorpusUnchanged(database, plan.corpus);
       insertExport(database, staged.row, manifests);
     });

@@ -1,5 +1,5 @@
-import { eq } from 'drizzle-orm';
-import { runTransaction, type Database } from '../../db/database';
+import { eq, sql } from 'drizzle-orm';
+import { runTransaction, truncateWriteAheadLog, type Database } from '../../db/database';
 import { pendingDeletions } from '../../db/schema/app-state';
 import type { AppContext } from '../app-context';
 
@@ -14,6 +14,14 @@ function clearPendingDeletion(database: Database, path: string): void {
   database.delete(pendingDeletions).where(eq(pendingDeletions.path, path)).run();
 }
 
+/** A failed deletion can leave a record of a path below `directory`, which a restore then creates again. */
+function clearPendingDeletionsWithin(database: Database, directory: string): void {
+  database
+    .delete(pendingDeletions)
+    .where(sql`instr(${pendingDeletions.path} || '/', ${`${directory}/`}) = 1`)
+    .run();
+}
+
 async function deleteRecordedPath({ database, fileStore }: AppContext, path: string): Promise<void> {
   try {
     await fileStore.deletePath(path);
@@ -24,24 +32,24 @@ async function deleteRecordedPath({ database, fileStore }: AppContext, path: str
 }
 
 /**
- * Creates the new file or directory `path` together with its rows, or neither.
+ * Creates the new files or directories `paths` together with their rows, or none of them.
  * `writeRows` runs in a transaction after `writeFiles`, and receives its result.
  */
-export async function createPathWithRows<Files, Result>(
+export async function createPathsWithRows<Files, Result>(
   context: AppContext,
-  path: string,
+  paths: readonly string[],
   writeFiles: () => Promise<Files>,
   writeRows: (files: Files) => Result,
 ): Promise<Result> {
-  recordPendingDeletion(context.database, path);
+  for (const path of paths) recordPendingDeletion(context.database, path);
   try {
     const files = await writeFiles();
     return runTransaction(context.database, () => {
-      clearPendingDeletion(context.database, path);
+      for (const path of paths) clearPendingDeletionsWithin(context.database, path);
       return writeRows(files);
     });
   } catch (error) {
-    await deleteRecordedPath(context, path);
+    for (const path of paths) await deleteRecordedPath(context, path);
     throw error;
   }
 }
@@ -57,6 +65,7 @@ export async function deletePathWithRows(
     recordPendingDeletion(context.database, path);
   });
   await deleteRecordedPath(context, path);
+  truncateWriteAheadLog(context.database);
 }
 
 /** Only for startup: a running job's paths are recorded too. */

@@ -18,6 +18,11 @@ export function getOriginalPath(corpusId: string, sourceId: string, kind: Source
   return `${getSourceDirectory(corpusId, sourceId)}/original.${kind}`;
 }
 
+/** The parsed text, which can be rebuilt from the original. */
+export function getContentPath(corpusId: string, sourceId: string): string {
+  return `${getSourceDirectory(corpusId, sourceId)}/content.jsonl`;
+}
+
 export function getCoverPath(corpusId: string, sourceId: string, extension: string): string {
   return `${getSourceDirectory(corpusId, sourceId)}/cover.${extension}`;
 }

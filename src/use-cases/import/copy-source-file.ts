@@ -8,7 +8,7 @@ import { detectSourceKind } from '../../domain/import/source-kind';
 import { cleanLine } from '../../domain/text/clean-text';
 import type { ExternalFile } from '../../platform/external-files';
 import type { AppContext } from '../app-context';
-import { createPathWithRows } from '../files/file-transactions';
+import { createPathsWithRows } from '../files/file-transactions';
 import { assertFreeSpace } from '../files/free-space';
 import { getOriginalPath, getSourceDirectory } from '../files/storage-paths';
 import { writeFile } from '../files/write-file';
@@ -66,9 +66,9 @@ export async function copySourceFile(
     return getSource(database, id);
   }
 
-  return createPathWithRows(
+  return createPathsWithRows(
     context,
-    directory,
+    [directory],
     () => copyAndHash(context, file, filePath, options),
     insertSource,
   );

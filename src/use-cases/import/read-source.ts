@@ -6,7 +6,7 @@ import type { Source } from '../../db/schema/sources';
 import { createInitialCitation } from '../../domain/import/initial-citation';
 import type { CoverImage } from '../../domain/parsed-document';
 import type { AppContext } from '../app-context';
-import { createPathWithRows } from '../files/file-transactions';
+import { createPathsWithRows } from '../files/file-transactions';
 import { getCoverPath } from '../files/storage-paths';
 import { writeFile } from '../files/write-file';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
@@ -36,13 +36,15 @@ export async function readSource(
   // Reading writes nothing, so Cancel can abandon it rather than wait for a PDF engine that has hung.
   const { content, metadata, cover } = await rejectOnAbort(reading, signal);
   await writeContentFile(context, source, content, checkpoint);
-  if (cover) await saveCover(context, source, cover);
+  // An interrupted attempt can have stored the cover already.
+  if (cover && source.coverPath === null) await saveCover(context, source, cover);
   await checkpoint();
 
   const extractedSource = runTransaction(database, () => {
     const otherLabels = listOtherLabels(database, source.corpusId, source.id);
+    const citation = createInitialCitation(source.fileName, metadata, otherLabels);
     updateSourceRow(database, source.id, {
-      ...createInitialCitation(source.fileName, metadata, otherLabels),
+      ...(isCitationEdited(getSource(database, source.id)) ? {} : citation),
       pageCount: content.kind === 'pdf' ? content.content.info.pageCount : null,
       status: 'extracted',
     });
@@ -54,12 +56,18 @@ export async function readSource(
   return { outcome: 'imported', source: extractedSource, sectionCount };
 }
 
+/** The citation form is open while a source is being read, and after reading has failed. */
+function isCitationEdited({ fileName, title, authors, year, publisher, isLabelEdited }: Source): boolean {
+  const hasInitialTitle = title === createInitialCitation(fileName, null, []).title;
+  return isLabelEdited || !hasInitialTitle || [authors, year, publisher].some((field) => field !== null);
+}
+
 async function saveCover(context: AppContext, source: Source, cover: CoverImage): Promise<void> {
   const coverPath = getCoverPath(source.corpusId, source.id, cover.extension);
   try {
-    await createPathWithRows(
+    await createPathsWithRows(
       context,
-      coverPath,
+      [coverPath],
       () => writeFile(context, coverPath, (write) => write(cover.bytes)),
       () => {
         getSource(context.database, source.id);

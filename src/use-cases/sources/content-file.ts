@@ -6,16 +6,12 @@ import { fromContentRecords, toContentRecords } from '../../domain/import/conten
 import type { SourceContent } from '../../domain/import/source-content';
 import { encodeJsonLines, LineDecoder } from '../../domain/json-lines';
 import type { AppContext } from '../app-context';
-import { createPathWithRows } from '../files/file-transactions';
-import { getSourceDirectory } from '../files/storage-paths';
+import { createPathsWithRows } from '../files/file-transactions';
+import { getContentPath } from '../files/storage-paths';
 import { writeFile } from '../files/write-file';
 
 // Hermes decodes and parses a range of this size within one time slice.
 const READ_BYTE_COUNT = 128 * 1024;
-
-function getContentPath(source: Source): string {
-  return `${getSourceDirectory(source.corpusId, source.id)}/content.jsonl`;
-}
 
 /** Stores `content` beside the source's file. Throws `not-found`, leaving no file, if the source is deleted. */
 export async function writeContentFile(
@@ -24,10 +20,10 @@ export async function writeContentFile(
   content: SourceContent,
   checkpoint: Checkpoint,
 ): Promise<void> {
-  const path = getContentPath(source);
-  await createPathWithRows(
+  const path = getContentPath(source.corpusId, source.id);
+  await createPathsWithRows(
     context,
-    path,
+    [path],
     () =>
       writeFile(context, path, async (write) => {
         for (const bytes of encodeJsonLines(toContentRecords(content))) {
@@ -57,7 +53,7 @@ export async function readContentFile(
   source: Source,
   checkpoint: Checkpoint,
 ): Promise<SourceContent | null> {
-  const file = await fileStore.openFile(getContentPath(source));
+  const file = await fileStore.openFile(getContentPath(source.corpusId, source.id));
   if (file === null) return null;
   try {
     return fromContentRecords(await readJsonLines(file, checkpoint));

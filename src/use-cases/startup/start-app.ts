@@ -1,10 +1,10 @@
 import { hasUnknownMigration } from '../../db/queries/schema-version';
 import { markUnreadSourcesFailed } from '../../db/queries/source-rows';
-import { AppError } from '../../domain/errors/app-error';
+import { AppError, hasErrorCode } from '../../domain/errors/app-error';
 import { DOCUMENT_ERROR_MESSAGES } from '../../domain/errors/document-error-messages';
 import type { Services } from '../../platform/services';
 import { createAppContext, type AppContext } from '../app-context';
-import { discardUnfinishedRestores } from '../backup/discard-unfinished-restores';
+import { purgeHiddenCorpora } from '../corpora/purge-hidden-corpora';
 import { markOutdatedEmbeddingsStale } from '../embedding/mark-outdated-embeddings-stale';
 import { deletePendingPaths } from '../files/file-transactions';
 import { TEMPORARY_DIRECTORY } from '../files/storage-paths';
@@ -19,9 +19,14 @@ export async function startApp(services: Services): Promise<AppContext> {
     throw new AppError('database-too-new', 'The database has a migration that this app version lacks');
   }
   await context.fileStore.deletePath(TEMPORARY_DIRECTORY);
-  await discardUnfinishedRestores(context);
+  await purgeHiddenCorpora(context);
   await deletePendingPaths(context);
-  markUnreadSourcesFailed(context.database, DOCUMENT_ERROR_MESSAGES['import-interrupted']);
-  markOutdatedEmbeddingsStale(context);
+  try {
+    markUnreadSourcesFailed(context.database, DOCUMENT_ERROR_MESSAGES['import-interrupted']);
+    markOutdatedEmbeddingsStale(context);
+  } catch (error) {
+    // The app has to open on a full disk, so that the curator can free space. The next startup tries again.
+    if (!hasErrorCode(error, 'not-enough-space')) throw error;
+  }
   return context;
 }
