@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { Card } from '../../ui/Card';
 import { Text } from '../../ui/Text';
 import { SPACING } from '../../ui/theme/metrics';
-import { getSectionOrigin } from '../../use-cases/embedding/get-embedding-status';
+import { getSectionOrigin } from '../../use-cases/embedding/get-section-origin';
 import { SourceCover } from '../shared/SourceCover';
 import { useAppQuery } from '../shared/use-app-query';
 

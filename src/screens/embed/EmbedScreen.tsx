@@ -9,7 +9,7 @@ import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { StatRow } from '../../ui/StatRow';
 import { SPACING } from '../../ui/theme/metrics';
 import { embedCorpus } from '../../use-cases/embedding/embed-corpus';
-import { getChunkCounts } from '../../use-cases/embedding/get-embedding-status';
+import { getChunkCounts } from '../../use-cases/embedding/get-chunk-counts';
 import { QueryFallback } from '../shared/QueryFallback';
 import { useAppQuery } from '../shared/use-app-query';
 import { useJob } from '../shared/use-job';

@@ -14,7 +14,7 @@ import { ScrollBody } from '../../ui/screen/ScrollBody';
 import { SearchField } from '../../ui/SearchField';
 import { SegmentedControl } from '../../ui/SegmentedControl';
 import { SPACING } from '../../ui/theme/metrics';
-import { getChunkCounts } from '../../use-cases/embedding/get-embedding-status';
+import { getChunkCounts } from '../../use-cases/embedding/get-chunk-counts';
 import { getSearchMode, setSearchMode } from '../../use-cases/search/search-settings';
 import { SavedChecksSummary } from '../saved-checks/SavedChecksSummary';
 import { QueryFallback } from '../shared/QueryFallback';

@@ -1,12 +1,6 @@
-import { countCorpusChunks, type ChunkCounts } from '../../db/queries/chunk-counts';
-import { getCorpus, getSection, getSource } from '../../db/queries/records';
+import { getSection, getSource } from '../../db/queries/records';
 import type { Source } from '../../db/schema/sources';
 import type { AppContext } from '../app-context';
-
-/** Throws `not-found` for a deleted corpus. */
-export function getChunkCounts({ database }: AppContext, corpusId: string): ChunkCounts {
-  return countCorpusChunks(database, getCorpus(database, corpusId).id);
-}
 
 export interface SectionOrigin {
   source: Source;
