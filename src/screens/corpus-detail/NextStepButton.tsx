@@ -4,14 +4,14 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import Share from 'lucide-react-native/icons/share';
 import type { ReactElement } from 'react';
 import { Button } from '../../ui/Button';
-import type { CorpusOverview, SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
+import type { CorpusOverview, SourceWithCounts } from '../../use-cases/corpora/get-corpus-overview';
 import type { ImportActions } from '../import/use-import-actions';
 import { countUnembeddedChunks, EmbedButton } from './EmbedButton';
 import { openSource } from './open-source';
 
 interface NextStepButtonProps {
   overview: CorpusOverview;
-  unextractedSources: readonly SourceOverview[];
+  unextractedSources: readonly SourceWithCounts[];
   importActions: ImportActions;
 }
 

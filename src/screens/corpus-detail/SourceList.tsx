@@ -6,7 +6,7 @@ import { GroupedItem } from '../../ui/Card';
 import { Notice } from '../../ui/Notice';
 import { ActionSheet } from '../../ui/overlay/ActionSheet';
 import { List } from '../../ui/screen/List';
-import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
+import type { SourceWithCounts } from '../../use-cases/corpora/get-corpus-overview';
 import { openSource } from './open-source';
 import { filterSources, SOURCE_ORDERS } from './source-list';
 import { SourceListHeader } from './SourceListHeader';
@@ -14,18 +14,18 @@ import { SourceRow } from './SourceRow';
 import { useDeleteSource } from './use-delete-source';
 
 interface SourceListProps {
-  sources: readonly SourceOverview[];
+  sources: readonly SourceWithCounts[];
   /** Scrolls with the list, as `footer` does. */
   header: ReactNode;
   footer: ReactElement;
-  onRetry: (source: SourceOverview) => void;
+  onRetry: (source: SourceWithCounts) => void;
 }
 
 export function SourceList({ sources, header, footer, onRetry }: SourceListProps): ReactElement {
   const requestDeletion = useDeleteSource();
   const [filterText, setFilterText] = useState<string | null>(null);
   const [order, setOrder] = useState(SOURCE_ORDERS[0]);
-  const [menuSource, setMenuSource] = useState<SourceOverview>();
+  const [menuSource, setMenuSource] = useState<SourceWithCounts>();
   const shownSources = useMemo(
     () => filterSources(sources, filterText ?? '').sort(order.compare),
     [sources, filterText, order],

@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
-import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
+import type { SourceWithCounts } from '../../use-cases/corpora/get-corpus-overview';
 import { hasSavedExtraction } from '../../use-cases/sources/source-status';
 import { SourceCover } from '../shared/SourceCover';
 import { canOpenSource, openSource } from './open-source';
@@ -17,13 +17,13 @@ import { getStatusBadge } from './source-list';
 const COVER_WIDTH = 38;
 
 interface SourceRowProps {
-  source: SourceOverview;
+  source: SourceWithCounts;
   onShowMenu: () => void;
   onRetry: () => void;
   onDelete: () => void;
 }
 
-function describeSize(source: SourceOverview): string {
+function describeSize(source: SourceWithCounts): string {
   if (hasSavedExtraction(source)) return formatCount(source.chunkCounts.total, 'chunk');
   return source.pageCount === null ? source.kind.toUpperCase() : formatCount(source.pageCount, 'page');
 }

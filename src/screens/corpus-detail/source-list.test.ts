@@ -1,9 +1,12 @@
-import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
+import type { SourceWithCounts } from '../../use-cases/corpora/get-corpus-overview';
 import { filterSources, getStatusBadge, SOURCE_ORDERS } from './source-list';
 
-function createSource(fields: Partial<SourceOverview>, { total = 0, stale = 0 } = {}): SourceOverview {
+function createSource(fields: Partial<SourceWithCounts>, { total = 0, stale = 0 } = {}): SourceWithCounts {
   // The functions under test read only the fields that these cases set.
-  return { ...fields, chunkCounts: { pending: 0, stale, embedded: total - stale, total } } as SourceOverview;
+  return {
+    ...fields,
+    chunkCounts: { pending: 0, stale, embedded: total - stale, total },
+  } as SourceWithCounts;
 }
 
 const SOURCES = [

@@ -1,12 +1,12 @@
 import { foldFilterText } from '../../domain/text/filter-text';
 import { formatNumber } from '../../ui/format';
 import type { Tone } from '../../ui/theme/colors';
-import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
+import type { SourceWithCounts } from '../../use-cases/corpora/get-corpus-overview';
 
-type CompareSources = (first: SourceOverview, second: SourceOverview) => number;
+type CompareSources = (first: SourceWithCounts, second: SourceWithCounts) => number;
 
 const collator = new Intl.Collator(undefined, { numeric: true });
-const STATUS_ORDER: readonly SourceOverview['status'][] = [
+const STATUS_ORDER: readonly SourceWithCounts['status'][] = [
   'error',
   'imported',
   'extracted',
@@ -15,7 +15,7 @@ const STATUS_ORDER: readonly SourceOverview['status'][] = [
 ];
 
 /** Sources without authors come last. */
-function compareAuthors({ authors: first }: SourceOverview, { authors: second }: SourceOverview): number {
+function compareAuthors({ authors: first }: SourceWithCounts, { authors: second }: SourceWithCounts): number {
   if (first === null || second === null) return Number(first === null) - Number(second === null);
   return collator.compare(first, second);
 }
@@ -37,7 +37,7 @@ export const SOURCE_ORDERS: readonly SourceOrder[] = [
   },
 ];
 
-export function getStatusBadge({ status, chunkCounts }: SourceOverview): { label: string; tone: Tone } {
+export function getStatusBadge({ status, chunkCounts }: SourceWithCounts): { label: string; tone: Tone } {
   if (status === 'error') return { label: 'Error', tone: 'danger' };
   if (status === 'imported') return { label: 'Reading', tone: 'neutral' };
   if (status === 'extracted') return { label: 'Not extracted', tone: 'neutral' };
@@ -47,7 +47,7 @@ export function getStatusBadge({ status, chunkCounts }: SourceOverview): { label
 }
 
 /** Keeps the sources whose citation, file name or status contains every word of `filterText`. */
-export function filterSources(sources: readonly SourceOverview[], filterText: string): SourceOverview[] {
+export function filterSources(sources: readonly SourceWithCounts[], filterText: string): SourceWithCounts[] {
   const words = foldFilterText(filterText).split(/\s+/).filter(Boolean);
   if (words.length === 0) return [...sources];
   return sources.filter((source) => {

@@ -8,7 +8,7 @@ import { Text } from '../../ui/Text';
 import { TextButton } from '../../ui/TextButton';
 import { SPACING } from '../../ui/theme/metrics';
 import { Touchable } from '../../ui/Touchable';
-import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
+import type { SourceWithCounts } from '../../use-cases/corpora/get-corpus-overview';
 import type { ImportItem } from '../../use-cases/import/import-item';
 import { canOpenSource, openSource } from '../corpus-detail/open-source';
 import { getImportItemDisplay } from './import-item-display';
@@ -19,7 +19,7 @@ const TILE_SIZE = 38;
 interface ImportItemRowProps {
   item: ImportItem;
   /** The source that the item created, once the corpus overview has it. */
-  source: SourceOverview | undefined;
+  source: SourceWithCounts | undefined;
   onOpenExisting: (sourceId: string) => void;
   onAddAnyway: () => void;
 }

@@ -8,7 +8,7 @@ import Scissors from 'lucide-react-native/icons/scissors';
 import { formatCount } from '../../ui/format';
 import type { IconComponent } from '../../ui/Icon';
 import type { Tone } from '../../ui/theme/colors';
-import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
+import type { SourceWithCounts } from '../../use-cases/corpora/get-corpus-overview';
 import type { ImportItemState } from '../../use-cases/import/import-item';
 import { hasSavedExtraction } from '../../use-cases/sources/source-status';
 import { describeProgress } from './import-progress-display';
@@ -19,7 +19,7 @@ interface ImportItemDisplay {
   text: string;
 }
 
-function describeImportedSource(sectionCount: number | null, source: SourceOverview | undefined): string {
+function describeImportedSource(sectionCount: number | null, source: SourceWithCounts | undefined): string {
   if (source && hasSavedExtraction(source))
     return `${formatCount(source.chunkCounts.total, 'chunk')} created`;
   if (sectionCount !== null) return `${formatCount(sectionCount, 'section')} found`;
@@ -28,7 +28,7 @@ function describeImportedSource(sectionCount: number | null, source: SourceOverv
 
 export function getImportItemDisplay(
   state: ImportItemState,
-  source: SourceOverview | undefined,
+  source: SourceWithCounts | undefined,
 ): ImportItemDisplay {
   switch (state.status) {
     case 'waiting':

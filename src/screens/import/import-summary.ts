@@ -1,5 +1,5 @@
 import { formatCount, formatNumber } from '../../ui/format';
-import type { SourceOverview } from '../../use-cases/corpora/get-corpus-overview';
+import type { SourceWithCounts } from '../../use-cases/corpora/get-corpus-overview';
 import type { ImportItem, ImportItemState, ImportQueueSnapshot } from '../../use-cases/import/import-item';
 import { hasSavedExtraction } from '../../use-cases/sources/source-status';
 
@@ -11,13 +11,13 @@ export interface ImportSummary {
   nextStep: 'cancel' | 'extract' | 'embed' | 'choose-again' | 'close';
 }
 
-type SourcesById = ReadonlyMap<string, SourceOverview>;
+type SourcesById = ReadonlyMap<string, SourceWithCounts>;
 
 // In a longer batch, the row that is in progress can be out of view.
 const MAX_VISIBLE_ITEM_COUNT = 5;
 const UNCHANGED_ORIGINALS_TEXT = 'Your originals are not changed.';
 
-export function getItemSource({ state }: ImportItem, sourcesById: SourcesById): SourceOverview | undefined {
+export function getItemSource({ state }: ImportItem, sourcesById: SourcesById): SourceWithCounts | undefined {
   return 'sourceId' in state ? sourcesById.get(state.sourceId) : undefined;
 }
 

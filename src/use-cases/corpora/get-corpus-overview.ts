@@ -10,7 +10,7 @@ import type { Corpus } from '../../db/schema/corpora';
 import type { Source } from '../../db/schema/sources';
 import type { AppContext } from '../app-context';
 
-export interface SourceOverview extends Source {
+export interface SourceWithCounts extends Source {
   chunkCounts: ChunkCounts;
 }
 
@@ -18,7 +18,7 @@ export interface CorpusOverview {
   corpus: Corpus;
   chunkCounts: ChunkCounts;
   /** In import order. */
-  sources: SourceOverview[];
+  sources: SourceWithCounts[];
 }
 
 export function getCorpusOverview({ database }: AppContext, corpusId: string): CorpusOverview {
