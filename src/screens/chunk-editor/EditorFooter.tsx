@@ -26,12 +26,6 @@ export function EditorFooter({ draft, onJump }: { draft: ChunkDraft; onJump: () 
   return (
     <>
       <View style={styles.toolbar}>
-        <IconButton
-          label="Previous section"
-          icon={ChevronLeft}
-          isDisabled={!previousSection}
-          onPress={() => previousSection && openSection(previousSection)}
-        />
         {outOfRangeCount > 0 ? (
           <Touchable
             label={`Next of ${formatCount(outOfRangeCount, 'chunk')} outside the target`}
@@ -45,10 +39,19 @@ export function EditorFooter({ draft, onJump }: { draft: ChunkDraft; onJump: () 
             />
           </Touchable>
         ) : (
-          <Text preset="caption" isCentered color="textSecondary" style={styles.status}>
+          <Text preset="caption" color="textSecondary" style={styles.status}>
             No chunk is outside the target
           </Text>
         )}
+        <IconButton
+          label="Previous section"
+          icon={ChevronLeft}
+          isDisabled={!previousSection}
+          onPress={() => previousSection && openSection(previousSection)}
+        />
+        <Text aria-hidden preset="caption" color="textSecondary" style={styles.sectionLabel}>
+          Section
+        </Text>
         <IconButton
           label="Next section"
           icon={ChevronRight}
@@ -90,9 +93,10 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     marginTop: -SPACING.md,
     marginBottom: -SPACING.sm,
-    marginHorizontal: -SPACING.md,
+    marginRight: -SPACING.md,
   },
-  status: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  status: { flex: 1, alignItems: 'flex-start', justifyContent: 'center' },
+  sectionLabel: { marginHorizontal: -SPACING.xs, pointerEvents: 'none' },
   saveLine: { flexDirection: 'row', alignItems: 'center', gap: SPACING.md },
   summary: { flex: 1 },
   saveButton: { minWidth: '30%' },
