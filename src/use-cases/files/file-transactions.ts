@@ -41,7 +41,9 @@ export async function createPathsWithRows<Files, Result>(
   writeFiles: () => Promise<Files>,
   writeRows: (files: Files) => Result,
 ): Promise<Result> {
-  for (const path of paths) recordPendingDeletion(context.database, path);
+  runTransaction(context.database, () => {
+    for (const path of paths) recordPendingDeletion(context.database, path);
+  });
   try {
     const files = await writeFiles();
     return runTransaction(context.database, () => {

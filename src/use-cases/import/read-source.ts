@@ -1,13 +1,11 @@
-import { runTransaction } from '../../db/database';
 import { markCorpusEdited } from '../../db/queries/change-tracking';
 import { getSource } from '../../db/queries/records';
 import { listOtherLabels, updateSourceRow } from '../../db/queries/source-rows';
 import type { Source } from '../../db/schema/sources';
 import { createInitialCitation } from '../../domain/import/initial-citation';
-import type { CoverImage } from '../../domain/parsed-document';
 import type { AppContext } from '../app-context';
 import { createPathsWithRows } from '../files/file-transactions';
-import { getCoverPath } from '../files/storage-paths';
+import { getContentPath, getCoverPath } from '../files/storage-paths';
 import { writeFile } from '../files/write-file';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
 import { writeContentFile } from '../sources/content-file';
@@ -35,22 +33,31 @@ export async function readSource(
   );
   // Reading writes nothing, so Cancel can abandon it rather than wait for a PDF engine that has hung.
   const { content, metadata, cover } = await rejectOnAbort(reading, signal);
-  await writeContentFile(context, source, content, checkpoint);
-  // An interrupted attempt can have stored the cover already.
-  if (cover && source.coverPath === null) await saveCover(context, source, cover);
-  await checkpoint();
+  const coverFile = cover && { ...cover, path: getCoverPath(source.corpusId, source.id, cover.extension) };
+  const contentPath = getContentPath(source.corpusId, source.id);
 
-  const extractedSource = runTransaction(database, () => {
+  async function writeFiles(): Promise<string | null> {
+    await writeContentFile(context, source, content, checkpoint);
+    const coverPath = coverFile && (await writeCoverFile(context, coverFile.path, coverFile.bytes));
+    await checkpoint();
+    return coverPath;
+  }
+
+  function updateSource(coverPath: string | null): Source {
     const otherLabels = listOtherLabels(database, source.corpusId, source.id);
     const citation = createInitialCitation(source.fileName, metadata, otherLabels);
     updateSourceRow(database, source.id, {
       ...(isCitationEdited(getSource(database, source.id)) ? {} : citation),
+      coverPath,
       pageCount: content.kind === 'pdf' ? content.content.info.pageCount : null,
       status: 'extracted',
     });
     markCorpusEdited(database, source.corpusId);
     return getSource(database, source.id);
-  });
+  }
+
+  const paths = coverFile ? [contentPath, coverFile.path] : [contentPath];
+  const extractedSource = await createPathsWithRows(context, paths, writeFiles, updateSource);
   context.sourceContentCache.set(source.id, content);
   const sectionCount = content.kind === 'epub' ? content.document.sections.length : null;
   return { outcome: 'imported', source: extractedSource, sectionCount };
@@ -62,19 +69,12 @@ function isCitationEdited({ fileName, title, authors, year, publisher, isLabelEd
   return isLabelEdited || !hasInitialTitle || [authors, year, publisher].some((field) => field !== null);
 }
 
-async function saveCover(context: AppContext, source: Source, cover: CoverImage): Promise<void> {
-  const coverPath = getCoverPath(source.corpusId, source.id, cover.extension);
+/** Resolves to `path`, or to null after a failure, in which case the source shows a generated cover. */
+async function writeCoverFile(context: AppContext, path: string, bytes: Uint8Array): Promise<string | null> {
   try {
-    await createPathsWithRows(
-      context,
-      [coverPath],
-      () => writeFile(context, coverPath, (write) => write(cover.bytes)),
-      () => {
-        getSource(context.database, source.id);
-        updateSourceRow(context.database, source.id, { coverPath });
-      },
-    );
+    await writeFile(context, path, (write) => write(bytes));
+    return path;
   } catch {
-    // The source then shows a generated cover.
+    return null;
   }
 }

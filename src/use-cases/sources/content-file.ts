@@ -1,4 +1,3 @@
-import { getSource } from '../../db/queries/records';
 import type { Source } from '../../db/schema/sources';
 import type { ByteSource } from '../../domain/byte-source';
 import type { Checkpoint } from '../../domain/checkpoint';
@@ -6,33 +5,25 @@ import { fromContentRecords, toContentRecords } from '../../domain/import/conten
 import type { SourceContent } from '../../domain/import/source-content';
 import { encodeJsonLines, LineDecoder } from '../../domain/json-lines';
 import type { AppContext } from '../app-context';
-import { createPathsWithRows } from '../files/file-transactions';
 import { getContentPath } from '../files/storage-paths';
 import { writeFile } from '../files/write-file';
 
 // Hermes decodes and parses a range of this size within one time slice.
 const READ_BYTE_COUNT = 128 * 1024;
 
-/** Stores `content` beside the source's file. Throws `not-found`, leaving no file, if the source is deleted. */
-export async function writeContentFile(
+/** Stores `content` beside the source's file. Call inside `createPathsWithRows`. */
+export function writeContentFile(
   context: AppContext,
   source: Source,
   content: SourceContent,
   checkpoint: Checkpoint,
 ): Promise<void> {
-  const path = getContentPath(source.corpusId, source.id);
-  await createPathsWithRows(
-    context,
-    [path],
-    () =>
-      writeFile(context, path, async (write) => {
-        for (const bytes of encodeJsonLines(toContentRecords(content))) {
-          await write(bytes);
-          await checkpoint();
-        }
-      }),
-    () => getSource(context.database, source.id),
-  );
+  return writeFile(context, getContentPath(source.corpusId, source.id), async (write) => {
+    for (const bytes of encodeJsonLines(toContentRecords(content))) {
+      await write(bytes);
+      await checkpoint();
+    }
+  });
 }
 
 /** Parses every complete line of `file`. Throws a SyntaxError for a line that is not JSON. */

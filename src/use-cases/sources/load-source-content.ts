@@ -3,6 +3,8 @@ import type { Source } from '../../db/schema/sources';
 import type { Checkpoint } from '../../domain/checkpoint';
 import type { SourceContent } from '../../domain/import/source-content';
 import type { AppContext } from '../app-context';
+import { createPathsWithRows } from '../files/file-transactions';
+import { getContentPath } from '../files/storage-paths';
 import { readContentFile, writeContentFile } from './content-file';
 import { readOriginalFile } from './read-original-file';
 
@@ -29,6 +31,12 @@ async function rebuildContentFile(
   checkpoint: Checkpoint,
 ): Promise<SourceContent> {
   const { content } = await readOriginalFile(context, source, checkpoint);
-  await writeContentFile(context, source, content, checkpoint);
+  await createPathsWithRows(
+    context,
+    [getContentPath(source.corpusId, source.id)],
+    () => writeContentFile(context, source, content, checkpoint),
+    // Throws, and so leaves no file, if the source was deleted meanwhile.
+    () => getSource(context.database, source.id),
+  );
   return content;
 }
