@@ -257,6 +257,7 @@ describe('restoreBackup', () => {
     });
 
     await expect(restore).rejects.toMatchObject({ code: 'cancelled' });
+    await newPhone.purgeMutex.waitForUnlock();
     expect(await readState(newPhone)).toEqual(emptyState);
   });
 

@@ -114,7 +114,9 @@ export function restoreBackup(
     try {
       return await restoreCorpus(context, await openBackup(context.crypto, file, options));
     } catch (error) {
-      await purgeHiddenCorpora(context);
+      const purge = purgeHiddenCorpora(context).catch(() => {});
+      // The corpus is hidden, so Cancel need not wait the seconds that deleting its rows can take.
+      if (!hasErrorCode(error, 'cancelled')) await purge;
       throw isDamagedContentError(error)
         ? new AppError('backup-damaged', error.message, { cause: error })
         : error;

@@ -33,5 +33,8 @@ export async function purgeHiddenCorpus(context: AppContext, corpusId: string): 
 
 /** Deletes what interrupted restores and deletions left. Must not run during a restore. */
 export async function purgeHiddenCorpora(context: AppContext): Promise<void> {
-  for (const corpusId of listHiddenCorpusIds(context.database)) await purgeHiddenCorpus(context, corpusId);
+  // Every purge joins the mutex's queue now, so none can start after a later restore of the same corpus.
+  await Promise.all(
+    listHiddenCorpusIds(context.database).map((corpusId) => purgeHiddenCorpus(context, corpusId)),
+  );
 }
