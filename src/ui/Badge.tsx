@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon, type IconComponent } from './Icon';
 import { Text } from './Text';
@@ -12,7 +12,7 @@ interface BadgeProps {
   icon?: IconComponent;
 }
 
-export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
+export const Badge = memo(function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactElement {
   const colors = useColors();
   const { foreground, background } = TONE_COLORS[tone];
   return (
@@ -23,7 +23,7 @@ export function Badge({ label, tone = 'neutral', icon }: BadgeProps): ReactEleme
       </Text>
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({
   badge: {

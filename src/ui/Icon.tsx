@@ -1,5 +1,5 @@
 import type { LucideIcon } from 'lucide-react-native';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import type { ColorName } from './theme/colors';
 import { ICON_STROKE_WIDTH } from './theme/metrics';
 import { useColors } from './theme/theme';
@@ -12,9 +12,13 @@ interface IconProps {
   size?: number;
 }
 
-export function Icon({ icon: Glyph, color = 'accent', size = 20 }: IconProps): ReactElement {
+export const Icon = memo(function Icon({
+  icon: Glyph,
+  color = 'accent',
+  size = 20,
+}: IconProps): ReactElement {
   const colors = useColors();
   return (
     <Glyph color={colors[color]} size={size} strokeWidth={ICON_STROKE_WIDTH} style={{ flexShrink: 0 }} />
   );
-}
+});

@@ -1,4 +1,4 @@
-import type { ReactElement, Ref } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { Text as NativeText, StyleSheet, type TextProps as NativeTextProps } from 'react-native';
 import { LiveText } from './LiveText';
 import { isRightToLeft } from './text-direction';
@@ -22,7 +22,7 @@ interface TextProps extends NativeTextProps {
 // A large title is legible long before body text is, and would otherwise break inside words.
 const LARGE_TITLE_MAX_FONT_SCALE = 1.4;
 
-export function Text({
+export const Text = memo(function Text({
   preset = 'body',
   color = 'text',
   isStrong = false,
@@ -51,7 +51,7 @@ export function Text({
       ]}
     />
   );
-}
+});
 
 const styles = StyleSheet.create({
   strong: { fontFamily: FONT_FAMILIES.sansSemibold },

@@ -1,7 +1,7 @@
 import Svg, { Line } from 'react-native-svg';
 import Merge from 'lucide-react-native/icons/merge';
 import Scissors from 'lucide-react-native/icons/scissors';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import type { DraftChunk } from '../../domain/chunking/draft-chunks';
 import { Icon, type IconComponent } from '../../ui/Icon';
@@ -23,11 +23,10 @@ interface BoundaryControlProps {
   onPress: () => void;
 }
 
-function BoundaryControl({ label, text, icon, isProminent, onPress }: BoundaryControlProps): ReactElement {
+const Rule = memo(function Rule({ isProminent }: { isProminent: boolean }): ReactElement {
   const colors = useColors();
-  const color = isProminent ? 'accent' : 'textSecondary';
   // iOS does not dash a border on one side only.
-  const rule = (
+  return (
     <View style={styles.rule}>
       <Svg width="100%" height={RULE_HEIGHT}>
         <Line
@@ -41,14 +40,18 @@ function BoundaryControl({ label, text, icon, isProminent, onPress }: BoundaryCo
       </Svg>
     </View>
   );
+});
+
+function BoundaryControl({ label, text, icon, isProminent, onPress }: BoundaryControlProps): ReactElement {
+  const color = isProminent ? 'accent' : 'textSecondary';
   return (
     <Touchable label={label} onPress={onPress} style={styles.control}>
-      {rule}
+      <Rule isProminent={isProminent} />
       <Icon icon={icon} color={color} size={15} />
       <Text preset="caption" isStrong={isProminent} color={color} style={styles.text}>
         {text}
       </Text>
-      {rule}
+      <Rule isProminent={isProminent} />
     </Touchable>
   );
 }

@@ -1,5 +1,5 @@
 import { skipToken, useQuery } from '@tanstack/react-query';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Cover } from '../../ui/Cover';
 import { useAppContext } from './AppContextProvider';
 
@@ -8,7 +8,10 @@ interface SourceCoverProps {
   width: number;
 }
 
-export function SourceCover({ source: { title, sha256, coverPath }, width }: SourceCoverProps): ReactElement {
+export const SourceCover = memo(function SourceCover({
+  source: { title, sha256, coverPath },
+  width,
+}: SourceCoverProps): ReactElement {
   const { fileStore } = useAppContext();
   const { data: imageUri } = useQuery({
     queryKey: ['cover', coverPath],
@@ -17,4 +20,4 @@ export function SourceCover({ source: { title, sha256, coverPath }, width }: Sou
     staleTime: 'static',
   });
   return <Cover title={title} hash={sha256} imageUri={imageUri} width={width} />;
-}
+});

@@ -9,6 +9,8 @@ interface ListProps<Item> extends Omit<FlashListProps<Item>, 'contentContainerSt
 
 // By default FlashList scrolls to follow the first visible item, which hides rows that are added above it.
 const FIXED_SCROLL_POSITION = { disabled: true };
+// How far beyond the viewport rows are rendered, in points. FlashList's default varies by platform.
+const DRAW_DISTANCE = 250;
 
 /** The virtualized content of a `Screen`, with its margins. */
 export function List<Item>(props: ListProps<Item>): ReactElement {
@@ -17,6 +19,7 @@ export function List<Item>(props: ListProps<Item>): ReactElement {
   return (
     <FlashList
       maintainVisibleContentPosition={FIXED_SCROLL_POSITION}
+      drawDistance={DRAW_DISTANCE}
       {...props}
       renderScrollComponent={KeyboardScrollView}
       onScroll={onScroll}
