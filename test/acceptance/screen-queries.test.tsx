@@ -26,6 +26,7 @@ const SCREEN_CASES: ScreenCase[] = [
   { name: 'Chunk Editor', getUrl: ({ sectionId }) => `/section/${sectionId}`, text: 'Chunk 1' },
   { name: 'Embed', getUrl: ({ corpusId }) => `/corpus/${corpusId}/embed`, text: 'Everything is embedded' },
   { name: 'Export', getUrl: ({ corpusId }) => `/corpus/${corpusId}/export`, text: 'Sign and export' },
+  { name: 'What changed', getUrl: ({ corpusId }) => `/corpus/${corpusId}/changes`, text: 'Reweighted' },
   { name: 'Back up', getUrl: ({ corpusId }) => `/corpus/${corpusId}/backup`, text: 'Keep a copy' },
 ];
 

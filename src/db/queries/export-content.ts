@@ -1,4 +1,4 @@
-import { and, eq, gt, inArray, sql, type SQL } from 'drizzle-orm';
+import { and, eq, gt, inArray, sql } from 'drizzle-orm';
 import type { WeightedSection } from '../../domain/weights/weights';
 import type { Database } from '../database';
 import { chunks, type Chunk } from '../schema/chunks';
@@ -13,14 +13,14 @@ export interface SectionWithTotals extends WeightedSection, Pick<Section, 'sourc
   wordCount: number;
 }
 
-export type ChunkIdentity = Pick<Chunk, 'rowId' | 'ordinal' | 'contentHash'>;
+export type ChunkIdentity = Pick<Chunk, 'rowId' | 'sectionId' | 'contentHash'>;
 export type ExportedChunkRow = Pick<
   Chunk,
   'id' | 'ordinal' | 'locator' | 'contentHash' | 'embeddingModel' | 'embedding' | 'text'
 >;
 
 /** Reads, in order, the next `CHUNK_PAGE_SIZE` chunks of a section that are not excluded. */
-export type ChunkPageQuery<Row> = (sectionId: string, afterOrdinal: number) => Row[];
+type ChunkPageQuery = (sectionId: string, afterOrdinal: number) => ExportedChunkRow[];
 
 /** Returns the corpus's sections in document order, with totals of their chunks that are not excluded. */
 export function listSectionsWithTotals(database: Database, corpusId: string): SectionWithTotals[] {
@@ -45,32 +45,29 @@ export function listSectionsWithTotals(database: Database, corpusId: string): Se
   return selectPlainRows(database, query, ['included']);
 }
 
-function createPageCondition(): SQL | undefined {
-  return and(
-    eq(chunks.sectionId, sql.placeholder('sectionId')),
-    gt(chunks.ordinal, sql.placeholder('afterOrdinal')),
-    eq(chunks.excluded, false),
-  );
-}
-
-export function prepareChunkIdentityQuery(database: Database): ChunkPageQuery<ChunkIdentity> {
-  const { rowId, ordinal, contentHash } = chunks;
+/** Returns the chunks of `sectionIds` that are not excluded, in order within each section. */
+export function listChunkIdentities(database: Database, sectionIds: string[]): ChunkIdentity[] {
+  const { rowId, sectionId, contentHash } = chunks;
   const query = database
-    .select({ rowId, ordinal, contentHash })
+    .select({ rowId, sectionId, contentHash })
     .from(chunks)
-    .where(createPageCondition())
-    .orderBy(ordinal)
-    .limit(CHUNK_PAGE_SIZE)
-    .prepare();
-  return (sectionId, afterOrdinal) => query.all({ sectionId, afterOrdinal });
+    .where(and(inArray(sectionId, sectionIds), eq(chunks.excluded, false)))
+    .orderBy(sectionId, chunks.ordinal);
+  return selectPlainRows(database, query, []);
 }
 
-export function prepareChunkContentQuery(database: Database): ChunkPageQuery<ExportedChunkRow> {
+export function prepareChunkContentQuery(database: Database): ChunkPageQuery {
   const { id, ordinal, locator, contentHash, embeddingModel, embedding, text } = chunks;
   const query = database
     .select({ id, ordinal, locator, contentHash, embeddingModel, embedding, text })
     .from(chunks)
-    .where(createPageCondition())
+    .where(
+      and(
+        eq(chunks.sectionId, sql.placeholder('sectionId')),
+        gt(ordinal, sql.placeholder('afterOrdinal')),
+        eq(chunks.excluded, false),
+      ),
+    )
     .orderBy(ordinal)
     .limit(CHUNK_PAGE_SIZE)
     .prepare();

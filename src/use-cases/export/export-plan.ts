@@ -4,7 +4,8 @@ import { countCorpusChunks, type ChunkCounts } from '../../db/queries/chunk-coun
 import {
   CHUNK_PAGE_SIZE,
   listSectionsWithTotals,
-  type ChunkPageQuery,
+  prepareChunkContentQuery,
+  type ExportedChunkRow,
   type SectionWithTotals,
 } from '../../db/queries/export-content';
 import { getCorpus } from '../../db/queries/records';
@@ -69,13 +70,13 @@ export function findExportBlocker(plan: ExportPlan): ExportBlocker | null {
  * Visits the plan's chunks in document order, a page at a time. It resolves only if the corpus was not
  * edited, so all visited chunks belong to the plan's revision.
  */
-export async function visitExportedChunks<Row extends { ordinal: number }>(
+export async function visitExportedChunks(
   database: Database,
   plan: ExportPlan,
-  readPage: ChunkPageQuery<Row>,
   checkpoint: Checkpoint,
-  visitChunk: (row: Row, section: ExportedSection) => void,
+  visitChunk: (row: ExportedChunkRow, section: ExportedSection) => void,
 ): Promise<void> {
+  const readPage = prepareChunkContentQuery(database);
   try {
     for (const section of plan.sections) {
       let afterOrdinal = -1;

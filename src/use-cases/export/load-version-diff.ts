@@ -1,5 +1,6 @@
 import type { Database } from '../../db/database';
-import { prepareChunkIdentityQuery } from '../../db/queries/export-content';
+import { assertCorpusUnchanged } from '../../db/queries/change-tracking';
+import { listChunkIdentities, type ChunkIdentity } from '../../db/queries/export-content';
 import { findPreviousExport, getExport, listSourceManifests } from '../../db/queries/export-rows';
 import type { CorpusExport } from '../../db/schema/exports';
 import {
@@ -17,7 +18,10 @@ import {
 import type { Checkpoint } from '../../domain/checkpoint';
 import type { AppContext } from '../app-context';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
-import { createExportPlan, visitExportedChunks } from './export-plan';
+import { createExportPlan, type ExportedSection } from './export-plan';
+
+// A batch of this many chunks is read well within one checkpoint interval.
+const MIN_BATCH_CHUNK_COUNT = 500;
 
 /** An exported version, whose text is in its bundle file. */
 export interface ExportedVersion {
@@ -63,6 +67,20 @@ function loadExportedVersion(database: Database, { id, version, filePath }: Corp
   return { kind: 'exported', version, filePath, sources: listSourceManifests(database, id) };
 }
 
+function batchSections(sections: readonly ExportedSection[]): ExportedSection[][] {
+  const batches: ExportedSection[][] = [];
+  let batchChunkCount = Infinity;
+  for (const section of sections) {
+    if (batchChunkCount >= MIN_BATCH_CHUNK_COUNT) {
+      batches.push([]);
+      batchChunkCount = 0;
+    }
+    batches[batches.length - 1].push(section);
+    batchChunkCount += section.chunkCount;
+  }
+  return batches;
+}
+
 async function loadDraftVersion(
   database: Database,
   corpusId: string,
@@ -72,16 +90,19 @@ async function loadDraftVersion(
   const chunksBySourceId = new Map<string, (SnapshotChunk & { rowId: number })[]>(
     plan.sources.map((source) => [source.id, []]),
   );
-  await visitExportedChunks(
-    database,
-    plan,
-    prepareChunkIdentityQuery(database),
-    checkpoint,
-    (row, section) => {
-      const { rowId, contentHash } = row;
-      chunksBySourceId.get(section.sourceId)?.push({ rowId, contentHash, weight: section.effectiveWeight });
-    },
-  );
+  for (const sections of batchSections(plan.sections)) {
+    await checkpoint();
+    const rowsBySectionId = new Map<string, ChunkIdentity[]>(sections.map((section) => [section.id, []]));
+    for (const row of listChunkIdentities(database, [...rowsBySectionId.keys()])) {
+      rowsBySectionId.get(row.sectionId)?.push(row);
+    }
+    for (const { id, sourceId, effectiveWeight } of sections) {
+      for (const { rowId, contentHash } of rowsBySectionId.get(id) ?? []) {
+        chunksBySourceId.get(sourceId)?.push({ rowId, contentHash, weight: effectiveWeight });
+      }
+    }
+  }
+  assertCorpusUnchanged(database, plan.corpus);
 
   const sources: DraftVersion['sources'] = [];
   for (const source of plan.sources) {
