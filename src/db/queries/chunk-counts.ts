@@ -43,3 +43,14 @@ export function countChunksBySource(database: Database, corpusId: string): Map<s
   }
   return countsBySource;
 }
+
+export function sumChunkCounts(countsList: Iterable<ChunkCounts>): ChunkCounts {
+  const sum = { ...EMPTY_CHUNK_COUNTS };
+  for (const { pending, stale, embedded, total } of countsList) {
+    sum.pending += pending;
+    sum.stale += stale;
+    sum.embedded += embedded;
+    sum.total += total;
+  }
+  return sum;
+}

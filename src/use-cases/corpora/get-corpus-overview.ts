@@ -1,7 +1,7 @@
 import {
   countChunksBySource,
-  countCorpusChunks,
   EMPTY_CHUNK_COUNTS,
+  sumChunkCounts,
   type ChunkCounts,
 } from '../../db/queries/chunk-counts';
 import { getCorpus } from '../../db/queries/records';
@@ -26,7 +26,7 @@ export function getCorpusOverview({ database }: AppContext, corpusId: string): C
   const countsBySource = countChunksBySource(database, corpusId);
   return {
     corpus,
-    chunkCounts: countCorpusChunks(database, corpusId),
+    chunkCounts: sumChunkCounts(countsBySource.values()),
     sources: listSources(database, corpusId).map((source) => ({
       ...source,
       chunkCounts: countsBySource.get(source.id) ?? EMPTY_CHUNK_COUNTS,

@@ -1,6 +1,6 @@
 import { runTransaction } from '../../db/database';
 import { markCorpusEdited } from '../../db/queries/change-tracking';
-import { getSource } from '../../db/queries/records';
+import { getSection, getSource } from '../../db/queries/records';
 import { listSourceSections, updateSectionWeights } from '../../db/queries/section-rows';
 import { AppError } from '../../domain/errors/app-error';
 import { distributeWeight, isValidWeight } from '../../domain/weights/weights';
@@ -23,7 +23,11 @@ export function setSectionWeights(
   }
   runTransaction(database, () => {
     const { corpusId } = getSource(database, sourceId);
-    const sections = listSourceSections(database, sourceId);
+    // A single section has no selected ancestor, so a stepper's change need not read the whole tree.
+    const sections =
+      sectionIds?.length === 1
+        ? [getSection(database, sectionIds[0])].filter((section) => section.sourceId === sourceId)
+        : listSourceSections(database, sourceId);
     const selectedIds = new Set(sectionIds ?? sections.map((section) => section.id));
     const weightsById = distributeWeight(sections, selectedIds, weight);
     if (weightsById.size < selectedIds.size) {
