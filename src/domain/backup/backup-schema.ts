@@ -3,10 +3,7 @@ import { type } from 'arktype';
 import { bundleChunkSchema, bundleHeaderSchema, bundleSignatureSchema } from '../bundle/bundle-schema';
 import { AppError } from '../errors/app-error';
 import { isValidWeight } from '../weights/weights';
-
-export const BACKUP_FORMAT_NAME = 'corpus-backup';
-export const BACKUP_FORMAT_VERSION = 1;
-export const BACKUP_FORMAT = `${BACKUP_FORMAT_NAME}/${BACKUP_FORMAT_VERSION}` as const;
+import { BACKUP_FORMAT } from './backup-format';
 
 const MAX_PROBLEM_LENGTH = 200;
 

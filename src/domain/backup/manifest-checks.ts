@@ -2,13 +2,8 @@ import { type } from 'arktype';
 import { decodeBase64 } from '../base64';
 import { chunkRangeSchema } from '../chunking/chunk-range';
 import { AppError } from '../errors/app-error';
-import {
-  BACKUP_FORMAT_NAME,
-  BACKUP_FORMAT_VERSION,
-  manifestSchema,
-  validateRecord,
-  type BackupManifest,
-} from './backup-schema';
+import { BACKUP_FORMAT_NAME, BACKUP_FORMAT_VERSION } from './backup-format';
+import { manifestSchema, validateRecord, type BackupManifest } from './backup-schema';
 import { MANIFEST_NAME } from './entry-names';
 
 const formatSchema = type({ format: new RegExp(`^${BACKUP_FORMAT_NAME}/[1-9]\\d*$`) });

@@ -3,7 +3,7 @@ import { assertCorpusUnchanged } from '../../db/queries/change-tracking';
 import { listExports, listSourceManifests } from '../../db/queries/export-rows';
 import { listSources } from '../../db/queries/source-rows';
 import type { Corpus } from '../../db/schema/corpora';
-import { BACKUP_FORMAT } from '../../domain/backup/backup-schema';
+import { BACKUP_FORMAT } from '../../domain/backup/backup-format';
 import { getExportEntryNames, getSourceEntryNames } from '../../domain/backup/entry-names';
 import { sanitizeFileName } from '../../domain/bundle/sanitize-file-name';
 import type { AppContext } from '../app-context';
