@@ -33,7 +33,11 @@ export async function readSource(
   );
   // Reading writes nothing, so Cancel can abandon it rather than wait for a PDF engine that has hung.
   const { content, metadata, cover } = await rejectOnAbort(reading, signal);
-  const coverFile = cover && { ...cover, path: getCoverPath(source.corpusId, source.id, cover.extension) };
+  // A failure would delete the cover's path, so a cover that the row already names is left alone.
+  const coverFile =
+    cover && source.coverPath === null
+      ? { ...cover, path: getCoverPath(source.corpusId, source.id, cover.extension) }
+      : null;
   const contentPath = getContentPath(source.corpusId, source.id);
 
   async function writeFiles(): Promise<string | null> {
@@ -48,7 +52,7 @@ export async function readSource(
     const citation = createInitialCitation(source.fileName, metadata, otherLabels);
     updateSourceRow(database, source.id, {
       ...(isCitationEdited(getSource(database, source.id)) ? {} : citation),
-      coverPath,
+      coverPath: coverPath ?? source.coverPath,
       pageCount: content.kind === 'pdf' ? content.content.info.pageCount : null,
       status: 'extracted',
     });
