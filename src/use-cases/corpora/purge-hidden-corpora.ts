@@ -24,7 +24,7 @@ async function deleteFilesAndRows(context: AppContext, corpusId: string): Promis
   });
 }
 
-/** Deletes a hidden corpus for good. After a failure it stays hidden, and the next startup tries again. */
+/** Deletes a hidden corpus's files and rows. After a failure it stays hidden, and the next startup tries again. */
 export async function purgeHiddenCorpus(context: AppContext, corpusId: string): Promise<void> {
   await context.purgeMutex.runExclusive(() => deleteFilesAndRows(context, corpusId)).catch(() => {});
   context.searchCache.clear();
