@@ -99,6 +99,12 @@ describe('Android', () => {
     expect(listPermissions([MAIN_MANIFEST], false)).toEqual(['android.permission.INTERNET']);
   });
 
+  it('keeps the layout left to right in every locale', () => {
+    expect(findAttributes(MAIN_MANIFEST, /^application$/)).toMatchObject([
+      { 'android:supportsRtl': 'false' },
+    ]);
+  });
+
   it('turns backup off', () => {
     expect(findAttributes(MAIN_MANIFEST, /^application$/)).toMatchObject([
       { 'android:allowBackup': 'false', 'android:dataExtractionRules': '@xml/data_extraction_rules' },
