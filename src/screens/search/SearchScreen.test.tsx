@@ -74,6 +74,16 @@ describe('Search Test', () => {
     expect(result.getByText('Field Club (2020), Marsh Notes')).toBeOnTheScreen();
   });
 
+  it('keeps its scroll view, which has the keyboard inset, when the results change', async () => {
+    await renderCorpus();
+    const modeOption = await screen.findByRole('radio', { name: 'Meaning' });
+
+    await enterText('Search', 'creek');
+    await screen.findByRole('button', { name: /^Result 1:/ });
+
+    expect(modeOption).toBeOnTheScreen();
+  });
+
   it('says how many chunks it omits', async () => {
     await renderCorpus(({ setWeight, splitChunk }) => {
       splitChunk('Herons');
