@@ -53,7 +53,8 @@ export function Cover({ title, hash, imageUri, width }: CoverProps): ReactElemen
 }
 
 const styles = StyleSheet.create({
-  cover: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.28)' },
+  // The second shadow outlines a white page on a white card.
+  cover: { boxShadow: '0 1px 3px rgba(0, 0, 0, 0.28), 0 0 0 0.5px rgba(0, 0, 0, 0.2)' },
   clip: { flex: 1, overflow: 'hidden' },
   title: { marginLeft: '16%', marginRight: '5%', color: COVER_TEXT_COLOR },
   spine: { position: 'absolute', top: 0, bottom: 0, left: 0, backgroundColor: 'rgba(0, 0, 0, 0.16)' },

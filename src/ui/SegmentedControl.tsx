@@ -48,5 +48,5 @@ const useStyles = createStyles((colors) => ({
   track: { flexDirection: 'row', borderRadius: RADIUS.button, backgroundColor: colors.surfaceMuted },
   target: { flex: 1, padding: 3 },
   segment: { flexGrow: 1, justifyContent: 'center', padding: SPACING.xs, borderRadius: RADIUS.button - 3 },
-  selected: { backgroundColor: colors.surface, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
+  selected: { backgroundColor: colors.surfaceRaised, boxShadow: '0 1px 3px rgba(0, 0, 0, 0.14)' },
 }));

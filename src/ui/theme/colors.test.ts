@@ -24,6 +24,7 @@ const COLOR_PAIRS = [
   ]),
   ['onAccent', 'accent'],
   ['text', 'highlight'],
+  ['text', 'surfaceRaised'],
 ];
 
 describe.each([
