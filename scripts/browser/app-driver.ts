@@ -64,6 +64,12 @@ export class AppDriver {
     );
   }
 
+  /** Loads the app again at `url`, after the dev entry has written its database to storage. */
+  async restart(url: string = this.page.url()): Promise<void> {
+    await this.page.locator('html:not([data-saving])').waitFor({ state: 'attached' });
+    await this.page.goto(url);
+  }
+
   /** Presses the header's back button. */
   async goBack(): Promise<void> {
     await this.page

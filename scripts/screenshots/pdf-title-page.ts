@@ -1,7 +1,7 @@
 import { PDFDocument, PDFName, rgb, StandardFonts } from 'pdf-lib';
 
 const MARGIN = 96;
-const BACKGROUND_COLOR = rgb(0.18, 0.29, 0.45);
+const BACKGROUND_COLOR = rgb(0.62, 0.3, 0.18);
 const TEXT_COLOR = rgb(0.98, 0.96, 0.9);
 const WAVE_PATH = 'M0 0 Q76 -50 153 0 T306 0 T459 0 T612 0 V300 H0 Z';
 const WAVE_HEIGHTS = [250, 180, 110];

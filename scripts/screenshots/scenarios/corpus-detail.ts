@@ -81,7 +81,7 @@ export const CORPUS_DETAIL_SCENARIOS: Scenario[] = [
       await app.chooseFiles('Import', [MARSH_EPUB, HEDGEROW_EPUB, await createSurveyPdf()]);
       await app.waitForText('Reading page 8 of 13');
       await capture('import-reading');
-      await app.page.reload();
+      await app.restart();
       await app.waitForText('Reading this file was interrupted.');
       await app.scrollBy(120);
       await capture('corpus-detail-source-error');

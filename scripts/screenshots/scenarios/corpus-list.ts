@@ -1,5 +1,5 @@
 import { addSources, createCorpus, embedCorpus, exportCorpus } from '../../browser/flows';
-import { createSurveyPdf, HEDGEROW_EPUB, MARSH_EPUB } from '../demo-documents';
+import { createDemoEpub, createSurveyPdf, HEDGEROW_EPUB, MARSH_EPUB } from '../demo-documents';
 import type { Scenario } from '../scenario';
 
 const LONGEST_TITLE =
@@ -26,10 +26,13 @@ export const CORPUS_LIST_SCENARIOS: Scenario[] = [
       await createCorpus(app, 'Stoic Practice', 'Letters and handbooks');
       await app.goBack();
       await createCorpus(app, 'Spring Course', 'Readings for the field weeks');
-      await addSources(app, [HEDGEROW_EPUB]);
+      await addSources(app, [
+        createDemoEpub('The Dune Walk', 'Coastal Survey Group', ['Sand']),
+        HEDGEROW_EPUB,
+      ]);
       await app.goBack();
       await createCorpus(app, 'Field Notes', 'Natural history for the book');
-      await addSources(app, [MARSH_EPUB, HEDGEROW_EPUB, await createSurveyPdf()]);
+      await addSources(app, [MARSH_EPUB, await createSurveyPdf(), HEDGEROW_EPUB]);
       await embedCorpus(app);
       await exportCorpus(app);
       await app.goBack();

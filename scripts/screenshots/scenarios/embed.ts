@@ -4,7 +4,7 @@ import { slowDownJobs } from '../../browser/job-slowdown';
 import { createDemoEpub, HEDGEROW_EPUB } from '../demo-documents';
 import type { Scenario } from '../scenario';
 
-const CHAPTER_COUNT = 400;
+const CHAPTER_COUNT = 52;
 
 async function setPageHidden({ page }: AppDriver, isHidden: boolean): Promise<void> {
   await page.evaluate((value) => {
@@ -18,16 +18,18 @@ export const EMBED_SCENARIOS: Scenario[] = [
     name: 'embed',
     async run(app, capture) {
       await createCorpus(app, 'Field Notes');
-      const embedUrl = `${app.page.url()}/embed`;
       const headings = Array.from({ length: CHAPTER_COUNT }, (_, index) => `Walk ${index + 1}`);
-      await addSources(app, [createDemoEpub('Eight Years of Weekly Walks', 'Valley Naturalists', headings)]);
-      await app.page.goto(embedUrl);
+      await addSources(app, [createDemoEpub('A Year of Weekly Walks', 'Valley Naturalists', headings)]);
+      await app.press('Embed');
       await app.waitForText(/chunks to embed$/);
       await capture('embed-idle');
 
-      await app.press(/^Embed [\d,]+ chunks$/);
-      await app.waitForText(/^[3-9]\d%$/);
       const restoreSpeed = await slowDownJobs(app);
+      await app.press(/^Embed [\d,]+ chunks$/);
+      await app.page
+        .getByRole('progressbar', { name: 'Embedding', exact: true })
+        .getByText(/^[2-9]\d%$/)
+        .waitFor();
       await capture('embed-running', { isMainScreen: true });
 
       await setPageHidden(app, true);

@@ -48,6 +48,20 @@ export const EXPORT_SCENARIOS: Scenario[] = [
 
       await embedCorpus(app);
       await app.press('A Year on the Salt Marsh');
+      await app.press('The Shape of the Shore');
+      await app.press('Split before paragraph 3');
+      await app.press('Save');
+      await app.waitForText('Chunks saved');
+      await app.page.getByRole('alert').waitFor({ state: 'hidden' });
+      await app.goBack();
+      await app.goBack();
+      await app.press('Export');
+      await app.waitForText('2 stale chunks must be embedded first.');
+      await capture('export-blocked-stale');
+      await app.goBack();
+
+      await embedCorpus(app);
+      await app.press('A Year on the Salt Marsh');
       await app.press('Source menu');
       await app.press('Set weight for the whole source');
       await app.press('Decrease weight');

@@ -1,8 +1,15 @@
-import { createZip } from '../../../test/fixtures/epub-fixture';
+import {
+  createEpubFromMarkup,
+  createXhtml,
+  createZip,
+  type EpubMarkupFixture,
+} from '../../../test/fixtures/epub-fixture';
 import { createPdf } from '../../../test/fixtures/pdf-fixture';
-import type { AppDriver, InputFile } from '../../browser/app-driver';
+import type { InputFile } from '../../browser/app-driver';
+import { dropFile } from '../../browser/drop-file';
 import { addSources, createCorpus } from '../../browser/flows';
 import { stallPdfEngine } from '../../browser/pdf-engine-stall';
+import { fillStorage } from '../../browser/storage-faults';
 import { createDemoEpub, createSurveyPdf, HEDGEROW_EPUB, MARSH_EPUB } from '../demo-documents';
 import type { Scenario } from '../scenario';
 
@@ -17,16 +24,8 @@ async function createEncryptedPdf(
   return { name, bytes: await createPdf({ pages: [['Protected text']], encryption }) };
 }
 
-/** In the dev entry, dropping a file on the page stands in for "Open in". */
-async function dropFile({ page }: AppDriver, { name, bytes }: InputFile): Promise<void> {
-  await page.evaluate(
-    (file) => {
-      const dataTransfer = new DataTransfer();
-      dataTransfer.items.add(new File([new Uint8Array(file.bytes)], file.name));
-      window.dispatchEvent(new DragEvent('drop', { dataTransfer }));
-    },
-    { name, bytes: [...bytes] },
-  );
+function createRejectedEpub(name: string, entries: EpubMarkupFixture['entries']): InputFile {
+  return { name, bytes: createEpubFromMarkup({ bodies: { 'chapter.xhtml': '<p>Text</p>' }, entries }) };
 }
 
 export const IMPORT_SCENARIOS: Scenario[] = [
@@ -47,6 +46,24 @@ export const IMPORT_SCENARIOS: Scenario[] = [
       ]);
       await app.waitForText('5 failed');
       await capture('import-rejections');
+
+      await app.chooseFiles('Choose another file', [
+        createRejectedEpub('shop-edition.epub', {
+          'META-INF/encryption.xml': '<encryption><CipherReference URI="OEBPS/chapter.xhtml"/></encryption>',
+        }),
+        createRejectedEpub('picture-book.epub', {
+          'OEBPS/chapter.xhtml': createXhtml('<img src="page.png"/>'),
+        }),
+        createRejectedEpub('preview.epub', { 'OEBPS/chapter.xhtml': null }),
+        { name: 'half-downloaded.pdf', bytes: (await createSurveyPdf()).bytes.subarray(0, 500) },
+      ]);
+      await app.waitForText('4 failed');
+      await capture('import-rejected-content');
+
+      await fillStorage(app);
+      await app.chooseFiles('Choose another file', [MARSH_EPUB]);
+      await app.waitForText('Not enough space');
+      await capture('import-out-of-space');
     },
   },
   {

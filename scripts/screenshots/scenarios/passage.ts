@@ -15,7 +15,7 @@ export const PASSAGE_SCENARIOS: Scenario[] = [
 
       // After a reload the PDF engine starts again, and waits for its held WebAssembly file.
       const wasmRequest = new Promise<Route>((resolve) => void app.page.route(/pdfium\.wasm/, resolve));
-      await app.page.reload();
+      await app.restart();
       await app.press('Original page', 'radio');
       await app.waitForText('Opening the page');
       await capture('passage-page-loading');

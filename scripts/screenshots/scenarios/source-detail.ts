@@ -5,9 +5,6 @@ import { HANDBOOK_EPUB } from '../curation-documents';
 import { createSurveyPdf, HEDGEROW_EPUB } from '../demo-documents';
 import type { Scenario } from '../scenario';
 
-// The dev entry writes its database to storage shortly after each change.
-const DATABASE_PERSIST_DELAY_MS = 1000;
-
 async function openHandbook(app: AppDriver): Promise<void> {
   await createCorpus(app, 'Field Notes');
   await addSources(app, [HEDGEROW_EPUB, HANDBOOK_EPUB]);
@@ -83,8 +80,7 @@ export const SOURCE_DETAIL_SCENARIOS: Scenario[] = [
     async run(app, capture) {
       await createCorpus(app, 'Field Notes');
       await importDocument(app, HANDBOOK_EPUB);
-      await app.page.waitForTimeout(DATABASE_PERSIST_DELAY_MS);
-      await app.page.goto(app.page.url().replace('/extraction', ''));
+      await app.restart(app.page.url().replace('/extraction', ''));
       await app.waitForText('Not extracted yet');
       await capture('source-detail-not-extracted');
     },
@@ -96,8 +92,7 @@ export const SOURCE_DETAIL_SCENARIOS: Scenario[] = [
       await stallPdfEngine(app, 1);
       await app.chooseFiles('Import', [await createSurveyPdf()]);
       await app.waitForText(/^Reading page/);
-      await app.page.waitForTimeout(DATABASE_PERSIST_DELAY_MS);
-      await app.page.goto(`/source/${await findOnlySourceId(app)}`);
+      await app.restart(`/source/${await findOnlySourceId(app)}`);
       await app.getControl('Retry').waitFor();
       await capture('source-detail-error');
     },
