@@ -30,6 +30,8 @@ const Rule = memo(function Rule({ isProminent }: { isProminent: boolean }): Reac
     <View style={styles.rule}>
       <Svg width="100%" height={RULE_HEIGHT}>
         <Line
+          // On iOS a mounted shape keeps its dashes after strokeDasharray is removed.
+          key={isProminent ? 'solid' : 'dashed'}
           x2="100%"
           y1={RULE_HEIGHT / 2}
           y2={RULE_HEIGHT / 2}
