@@ -57,7 +57,8 @@ const useStyles = createStyles((colors) => ({
   },
   top: { borderTopLeftRadius: RADIUS.card, borderTopRightRadius: RADIUS.card },
   bottom: { borderBottomLeftRadius: RADIUS.card, borderBottomRightRadius: RADIUS.card },
-  joined: { borderTopWidth: 0 },
+  // The padding keeps every item as tall as the first. FlashList ignores a 1-point difference, leaving a gap.
+  joined: { borderTopWidth: 0, paddingTop: 1 },
   padded: { padding: SPACING.lg },
   divider: { height: 1, backgroundColor: colors.border },
 }));

@@ -57,6 +57,7 @@ const useStyles = createStyles((colors) => ({
   guide: {
     left: SPACING.lg + 2,
     width: SPACING.lg,
+    marginTop: -1,
     alignSelf: 'stretch',
     borderLeftWidth: 2,
     borderColor: colors.border,
