@@ -43,6 +43,7 @@ export const Text = memo(function Text({
       style={[
         TEXT_PRESETS[preset],
         { color: colors[color] },
+        preset === 'title' && textProps.numberOfLines !== undefined && styles.descenderPadding,
         isStrong && styles.strong,
         isTabular && styles.tabular,
         typeof text === 'string' && isRightToLeft(text) && styles.rightToLeft,
@@ -54,6 +55,8 @@ export const Text = memo(function Text({
 });
 
 const styles = StyleSheet.create({
+  // Text with numberOfLines is clipped to its box, which the descenders of a title exceed.
+  descenderPadding: { paddingBottom: 2 },
   strong: { fontFamily: FONT_FAMILIES.sansSemibold },
   tabular: { fontVariant: ['tabular-nums'] },
   rightToLeft: { writingDirection: 'rtl', textAlign: 'right' },

@@ -94,8 +94,7 @@ const styles = StyleSheet.create({
   card: { gap: SPACING.md },
   summary: { flexDirection: 'row', gap: SPACING.md },
   texts: { flex: 1 },
-  // Text with a line limit is clipped to its box, which Literata's descenders exceed.
-  title: { marginRight: SPACING.xxl, paddingBottom: 2 },
+  title: { marginRight: SPACING.xxl },
   counts: { marginTop: SPACING.xs },
   footer: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   edited: { marginLeft: 'auto' },
