@@ -94,15 +94,6 @@ export function BackupReady({ backup, summary }: BackupReadyProps): ReactElement
               : 'Keep it somewhere other than this phone.'
           }
         />
-        <ContentsCard {...summary} caption={summary.corpus.title} />
-        <RowGroup>
-          <Row
-            variant="strong"
-            leading={<IconTile icon={FileArchive} tone="neutral" />}
-            title={backup.fileName}
-            subtitle={`ZIP file · ${formatByteCount(backup.byteCount)}`}
-          />
-        </RowGroup>
         <Notice
           tone="warning"
           title="This file contains your original documents"
@@ -115,6 +106,15 @@ export function BackupReady({ backup, summary }: BackupReadyProps): ReactElement
             message="The stored copy of a document or an exported version is missing from this phone. Everything else is in the backup."
           />
         )}
+        <ContentsCard {...summary} caption={summary.corpus.title} />
+        <RowGroup>
+          <Row
+            variant="strong"
+            leading={<IconTile icon={FileArchive} tone="neutral" />}
+            title={backup.fileName}
+            subtitle={`ZIP file · ${formatByteCount(backup.byteCount)}`}
+          />
+        </RowGroup>
       </ScrollBody>
     </Screen>
   );
