@@ -20,3 +20,9 @@ textarea {
 div:has(> div > [data-testid='header-actions'] > :nth-child(2)) h1 {
   max-width: calc(100vw - 200px);
 }
+
+/* A covered screen keeps its size on a phone. At size 0, its list would mount rows to fill the viewport. */
+[aria-hidden='true'][style*='display: none'] {
+  display: flex !important;
+  visibility: hidden;
+}
