@@ -1,13 +1,16 @@
 import { replaceText } from '../../../test/fixtures/bundle-fixture';
+import { seedChapters } from '../../../test/fixtures/chapter-corpus';
 import {
   createExportableCorpus,
   HILLS_BOOK,
   RIVERS_BOOK,
   type ExportableCorpus,
 } from '../../../test/fixtures/exportable-corpus';
+import { createTestContext } from '../../../test/fixtures/seed-corpus';
 import { exportedSources } from '../../db/schema/exports';
 import { saveExtraction } from '../extraction/save-extraction';
 import { deleteSource } from '../sources/delete-source';
+import { exportCorpus } from './export-corpus';
 import { loadVersionDiff } from './load-version-diff';
 import { readChangedChunks } from './read-changed-chunks';
 
@@ -107,3 +110,14 @@ it.each(['inner', 'outermost'])(
     expect(await listChanges(corpus)).toEqual([['removed', null], ...EDITS.slice(1)]);
   },
 );
+
+it('finds no change in a corpus that is read in several batches', async () => {
+  const context = await createTestContext();
+  const chapters = Object.fromEntries(
+    Array.from({ length: 600 }, (_, index) => [`Part ${index}`, `Reeds grow in bed ${index}.`]),
+  );
+  const { corpusId } = await seedChapters(context, chapters);
+  await exportCorpus(context, { corpusId });
+
+  expect((await loadVersionDiff(context, { corpusId })).sources).toEqual([]);
+});
