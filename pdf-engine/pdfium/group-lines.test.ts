@@ -49,6 +49,15 @@ describe('lines', () => {
     expect(line[6]).toBe(LINE_STYLE.bold);
   });
 
+  it('recognizes a bold phrase that starts a line', async () => {
+    const [line] = await readLines([
+      { text: 'Diet.', x: 50, top: 100, font: StandardFonts.CourierBold },
+      { text: 'They eat insects', x: 86, top: 100 },
+    ]);
+
+    expect(line[6] & LINE_STYLE.boldLead).toBe(LINE_STYLE.boldLead);
+  });
+
   it('measures rotated text in its own upright frame', async () => {
     const [line] = await readLines([{ text: 'up', x: 30, top: 700, angle: 90 }]);
 
@@ -65,6 +74,15 @@ describe('line text', () => {
     ];
 
     expect(await readTexts(texts)).toEqual(['forest¹² grew']);
+  });
+
+  it('drops a space that takes no room after a ligature', async () => {
+    const texts = [
+      { text: 'the fi ', x: 50, top: 100 },
+      { text: 'rst', x: 86, top: 100 },
+    ];
+
+    expect(await readTexts(texts)).toEqual(['the first']);
   });
 
   it('keeps a subscript in its word', async () => {

@@ -112,7 +112,7 @@ function createLine(glyphs: Glyph[], isOnRightToLeftPage: boolean): PdfLine {
     roundLength(mainRun.baseline),
     roundLength(mainRun.fontSize),
     roundLength(firstWordWidth),
-    getSharedStyle(glyphs),
+    getSharedStyle(glyphs) | (hasBoldLead(glyphs) ? LINE_STYLE.boldLead : 0),
     mainRun.direction,
   ];
 }
@@ -148,6 +148,14 @@ function getSharedStyle(glyphs: Glyph[]): number {
   return (
     (boldCount >= minCount ? LINE_STYLE.bold : 0) | (monospaceCount >= minCount ? LINE_STYLE.monospace : 0)
   );
+}
+
+function hasBoldLead(glyphs: Glyph[]): boolean {
+  const regularIndex = glyphs.findIndex(({ run }) => (run.font.style & LINE_STYLE.bold) === 0);
+  if (regularIndex < 1) return false;
+  const lead = glyphs.slice(0, regularIndex).map(({ text }) => text);
+  // The full stop itself is often in the regular font.
+  return /^[\d.]*[^.]+\.$/.test(lead.join('') + (glyphs[regularIndex].text === '.' ? '.' : ''));
 }
 
 /** A tenth of a point is finer than any layout decision and keeps stored pages small. */

@@ -14,6 +14,7 @@ const MIN_REPORTED_SPACE_WIDTH = 0.11;
 const MIN_CJK_SPACE_WIDTH = 0.5;
 const MIN_SUPERSCRIPT_RISE = 0.2;
 const MAX_SUPERSCRIPT_SIZE = 0.9;
+const LIGATURE_END = /(?:f[il]|[\ufb00-\ufb04])$/;
 const SUPERSCRIPT_DIGITS = '⁰¹²³⁴⁵⁶⁷⁸⁹';
 // prettier-ignore
 const COMBINING_ACCENTS = new Map([
@@ -57,7 +58,8 @@ function isSeparatedBySpace(previous: Glyph, glyph: Glyph, mainRun: TextRun): bo
   // PDFium also reports a line break wherever the baseline shifts, as after a subscript.
   const isShifted =
     previous.run.fontSize !== glyph.run.fontSize && previous.run.baseline !== glyph.run.baseline;
-  if (isReported) return !isShifted || gap >= MIN_REPORTED_SPACE_WIDTH;
+  // InDesign pads a ligature with a space that takes no room.
+  if (isReported) return !(isShifted || LIGATURE_END.test(previous.text)) || gap >= MIN_REPORTED_SPACE_WIDTH;
   // A change of font leaves a small gap before punctuation too.
   return gap >= MIN_UNREPORTED_SPACE_WIDTH * (/^[.,;:)\]]/.test(glyph.text) ? 2 : 1);
 }

@@ -22,6 +22,35 @@ describe('a paragraph that crosses pages', () => {
     ]);
   });
 
+  it('comes before a footnote in body type', async () => {
+    const texts = await parseTexts([[...UNFINISHED_ROWS, '', '¹ See the parish maps.'], ENDING_ROWS]);
+
+    expect(texts).toEqual([PARAGRAPH, '¹ See the parish maps.']);
+  });
+
+  it('comes before an unlabelled caption with tighter leading', async () => {
+    const caption = [
+      { text: 'Farms and forests as shown on the', baseline: 100 },
+      { text: 'parish map.', baseline: 110.5 },
+    ];
+
+    const texts = await parseTexts([
+      ['As all of the old records attest,', ...UNFINISHED_ROWS],
+      [...caption, '', '', ...ENDING_ROWS],
+    ]);
+
+    expect(texts.slice(1)).toEqual(['Farms and forests as shown on the parish map.']);
+  });
+
+  it('comes before the note under a caption', async () => {
+    const texts = await parseTexts([
+      UNFINISHED_ROWS,
+      ['Table 1. Tree species.', '* Exotic species.', '', '', ...ENDING_ROWS],
+    ]);
+
+    expect(texts[0]).toBe(PARAGRAPH);
+  });
+
   it('is rejoined across a page without text', async () => {
     expect(await parseTexts([UNFINISHED_ROWS, [], ENDING_ROWS])).toEqual([PARAGRAPH]);
   });
@@ -65,6 +94,23 @@ describe('a paragraph that ends with its page', () => {
     expect(
       await parseTexts([finishedRows, ['  Then the railway came to all of', 'the valleys.']]),
     ).toHaveLength(2);
+  });
+
+  it('ends with a footnote that fills its row', async () => {
+    const texts = await parseTexts([
+      [
+        '  The region was a stable system.',
+        'Its farms and forests lasted, and',
+        'grew.',
+        '  The towns came later, and grew,',
+        'too.',
+        '',
+        '¹ See the parish maps of the era.',
+      ],
+      ['Then the railway came to the dale', 'at last.'],
+    ]);
+
+    expect(texts.at(-2)).toBe('¹ See the parish maps of the era.');
   });
 
   it('ends before a heading', async () => {

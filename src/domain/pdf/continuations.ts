@@ -3,13 +3,16 @@ import { CHECKPOINT_INTERVAL } from './checkpoints';
 import { isLargerSize, isSameSize } from './font-sizes';
 import type { Block, BlockChain } from './layout';
 import { endsEarly, getFilledFraction, getLastRow, isBold, isWide } from './row-measures';
+import { getMedian } from './statistics';
 import {
   endsSentence,
   endsWithHyphenatedWord,
   endsWithLeader,
   startsMidSentence,
   startsWithBullet,
+  startsWithCapital,
   startsWithEnumerator,
+  startsWithNoteMarker,
 } from './text-patterns';
 import { getLinePitch, MIN_INDENT, type Typography } from './typography';
 
@@ -34,6 +37,8 @@ const MAX_NOTE_SKIPPED_BLOCK_COUNT = 60;
 const MIN_FIGURE_GAP = 3.5;
 // A sentence that runs on from a shorter row than this leads into a display, not into another column.
 const MIN_RUN_ON_FILL = 0.55;
+// Columns that are stretched to one length differ in pitch by less than this.
+const MAX_TIGHT_PITCH_RATIO = 0.94;
 
 /**
  * Links each block to the block that continues its paragraph in another column, on another page or below a
@@ -97,6 +102,34 @@ function findContinuation(
   return undefined;
 }
 
+/** Whether `candidate` is a footnote or a caption although it has the type size of `block`. */
+function isSetApart(block: Block, candidate: Block): boolean {
+  return isFootnoteBelow(block, candidate) || hasTighterLeading(block, candidate);
+}
+
+function hasTighterLeading(block: Block, candidate: Block): boolean {
+  return (
+    candidate.column !== block.column &&
+    block.rows.length > 2 &&
+    candidate.rows.length > 1 &&
+    startsWithCapital(candidate.rows[0].text) &&
+    getMedianPitch(candidate) < MAX_TIGHT_PITCH_RATIO * getMedianPitch(block)
+  );
+}
+
+function getMedianPitch({ rows }: Block): number {
+  return getMedian(rows.slice(1).map((row, index) => row.baseline - rows[index].baseline)) ?? 0;
+}
+
+/** Word processors can set footnotes in body type, where only the marker tells them from the text above. */
+function isFootnoteBelow(block: Block, candidate: Block): boolean {
+  return (
+    candidate.column.page === block.column.page &&
+    candidate.rows[0].baseline > getLastRow(block).baseline &&
+    startsWithNoteMarker(candidate.rows[0].text)
+  );
+}
+
 /** A row that is mostly inline code can be smaller than its paragraph. */
 function getFontSize(block: Block): number {
   return Math.max(block.rows[0].fontSize, getLastRow(block).fontSize);
@@ -116,15 +149,19 @@ function classifyCandidate(search: Search, candidate: Block): Relation {
   if (
     !isSameSize(getFontSize(candidate), fontSize) ||
     candidate.kind === 'caption' ||
-    candidate.kind === 'table'
+    candidate.kind === 'table' ||
+    isSetApart(block, candidate)
   )
     return 'interruption';
   if (isInSameColumn && !skippedBlock && !hasFigureGap(block, candidate, typography)) return 'end';
   if (isMidSentence && !isProse(candidate, search)) return 'interruption';
   if (mayFollowInterruption(search, candidate) && isContinuation(block, candidate, typography))
     return 'continuation';
-  // The note under a table is prose too.
-  return isMidSentence && skippedBlock?.kind === 'table' && search.hasSkippedCaption ? 'interruption' : 'end';
+  // The note under a table or a caption is prose too.
+  const mayBeNote =
+    skippedBlock?.kind === 'table' ||
+    (skippedBlock?.kind === 'caption' && isSameSize(fontSize, typography.bodyFontSize));
+  return isMidSentence && search.hasSkippedCaption && mayBeNote ? 'interruption' : 'end';
 }
 
 function hasFigureGap(block: Block, candidate: Block, typography: Typography): boolean {
@@ -157,6 +194,7 @@ function mayFollowInterruption(
   if (candidate.column === block.column && !(hasSkippedCaption && isMidSentence)) return false;
   return (
     skippedBlock?.kind !== 'text' ||
+    isSetApart(block, skippedBlock) ||
     (isLargerSize(getFontSize(block), getFontSize(skippedBlock)) && !isBold(skippedBlock.rows[0])) ||
     (hasSkippedCaption && isMidSentence && skippedBlock.column !== candidate.column)
   );
@@ -179,6 +217,7 @@ function isContinuation(block: Block, candidate: Block, typography: Typography):
   if (isBold(firstRow) !== isBold(lastRow) && (!isMidSentence || candidate.rows.length === 1)) return false;
   if (isIndentedDifferently(block, candidate)) return false;
   if (isMidSentence || runsOn) return true;
+  if (startsWithNoteMarker(block.rows[0].text)) return false;
   // A full line and a full stop: only the document's conventions can tell.
   return (
     !lastRow.text.endsWith(':') && (typography.firstLineIndent > 0 || typography.continuesAfterFullSentence)

@@ -1,8 +1,8 @@
 import { isLargerSize } from './font-sizes';
-import type { BlockChain } from './layout';
+import type { Block, BlockChain, Row } from './layout';
 import { isBold } from './row-measures';
-import { endsWithLeader, startsMidSentence, startsWithBullet } from './text-patterns';
-import type { Typography } from './typography';
+import { endsWithLeader, startsMidSentence, startsWithBullet, startsWithCapital } from './text-patterns';
+import { MIN_INDENT, missesMargin, type Typography } from './typography';
 
 const MAX_HEADING_ROW_COUNT = 3;
 const MAX_HEADING_LENGTH = 160;
@@ -34,6 +34,19 @@ export function isHeading(chain: BlockChain, typography: Typography): boolean {
   if (rows.every(isBold)) return isNumbered || rows.length === 1 || !CLAUSE_END.test(text);
   const isUppercase = /\p{Lu}{4}/u.test(text) && !/\p{Ll}/u.test(text) && /^[\p{L}\d]/u.test(text);
   return rows.length === 1 && isUppercase && !/[,;"'’”]$/.test(text);
+}
+
+/** Whether `block` is a bold heading above `row`. It may leave no room for a word, but it is not justified. */
+export function isLongHeading({ rows, column }: Block, row: Row, typography: Typography): boolean {
+  return (
+    rows.length === 1 &&
+    isBold(rows[0]) &&
+    !isBold(row) &&
+    typography.isJustified &&
+    missesMargin(rows[0], column.right) &&
+    Math.abs(row.left - rows[0].left) < MIN_INDENT * row.fontSize &&
+    startsWithCapital(row.text)
+  );
 }
 
 /** Returns how many numbers a heading starts with: 2 for "3.1 Methods", 0 for "Methods". */

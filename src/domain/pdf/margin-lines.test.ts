@@ -47,6 +47,7 @@ describe('removed lines', () => {
       'the page number at the foot of an opening page',
       (page) => [page === 1 ? { text: '11', baseline: 700 } : createHeader(String(page + 10))],
     ],
+    ['page numbers in the side margin', (page) => [{ text: `${' '.repeat(30)}${page}`, baseline: 400 }]],
     ['a watermark in the middle of the page', () => [{ text: 'DRAFT', baseline: 400 }]],
     [
       'rotated text in the side margin',

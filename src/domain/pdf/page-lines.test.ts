@@ -20,6 +20,13 @@ describe('createPageLines', () => {
     expect(createLayoutLines(['\0\x01']).lines).toEqual([]);
   });
 
+  it('drops a hyphen without width', () => {
+    const page = createPage(['A word']);
+    page.lines.push(['-', 60, 60, 100, 10, 0, 0, 0]);
+
+    expect(createPageLines(page, 1, false).lines.map((line) => line.text)).toEqual(['A word']);
+  });
+
   it('mirrors a right-to-left page', () => {
     const { lines } = createPageLines(createPage(['אחת שתיים', '     שלוש']), 1, true);
 

@@ -40,12 +40,17 @@ export function createPageLines(pdfPage: PdfPage, number: number, isMirrored: bo
 
   const allLines = pdfPage.lines
     .map((line, index) => createTextLine(line, index, page))
-    .filter((line) => line.text !== '' && line.text !== UNKNOWN_GLYPH);
+    .filter((line) => line.text !== '' && line.text !== UNKNOWN_GLYPH && !isUnprintedHyphen(line));
   return {
     page,
     lines: allLines.filter((line) => line.direction === direction).sort((a, b) => a.baseline - b.baseline),
     sideLines: allLines.filter((line) => line.direction !== direction),
   };
+}
+
+/** InDesign can draw an unused discretionary hyphen, without width, after the rest of its line. */
+function isUnprintedHyphen({ text, left, right }: TextLine): boolean {
+  return text === '-' && left === right;
 }
 
 function createTextLine(line: PdfLine, streamIndex: number, page: LayoutPage): TextLine {

@@ -50,6 +50,8 @@ describe('unmapped glyphs', () => {
     ['re\ufffdect', '', 'reflect'],
     ['o\ufffdce', '', 'office'],
     ['so\ufffdware', 'software', 'software'],
+    ['\ufffde end', '', 'The end'],
+    ['\ufffdird', '', 'Third'],
     ['x \ufffd y', '', 'x y'],
     ['\ufffdNote', 'note', 'Note'],
   ])('repairs %j, given %j elsewhere', async (text, otherText, expected) => {

@@ -20,6 +20,7 @@ import { findOutlineAnchors } from './outline-anchors';
 import { createPageLines, isRightToLeftDocument } from './page-lines';
 import { createParagraph } from './paragraph-text';
 import type { PdfContent } from './pdf-content';
+import { splitRunInSubheading } from './run-in-headings';
 import {
   createPageRangeAnchors,
   createSections,
@@ -125,8 +126,10 @@ async function createParagraphs(
     if (index % CHECKPOINT_INTERVAL === 0) await checkpoint();
     const paragraph = createParagraph(chain, isHeading(chain, typography), vocabulary);
     if (!paragraph) continue;
-    paragraphs.push({ paragraph, firstBlock: chain[0] });
+    const firstBlock = chain[0];
     if (paragraph.isSubheading) headings.push({ chain, text: paragraph.text });
+    for (const part of splitRunInSubheading(paragraph, firstBlock, typography.bodyFontSize))
+      paragraphs.push({ paragraph: part, firstBlock });
   }
   return { paragraphs, headings };
 }

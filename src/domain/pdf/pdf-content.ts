@@ -1,8 +1,11 @@
 /** Counterclockwise quarter turns from the x-axis of PDF user space. */
 export type QuarterTurns = 0 | 1 | 2 | 3;
 
-/** Bit flags of `PdfLine.style`. A flag is set when it applies to nearly every glyph of the line. */
-export const LINE_STYLE = { bold: 1, monospace: 2 } as const;
+/**
+ * Bit flags of `PdfLine.style`. `bold` and `monospace` apply to nearly every glyph of the line. `boldLead`
+ * means that the line is bold up to its first full stop and regular after it.
+ */
+export const LINE_STYLE = { bold: 1, monospace: 2, boldLead: 4 } as const;
 
 /** Stands for a glyph that its font does not map to Unicode, most often a ligature. */
 export const UNMAPPED_GLYPH = '\uFFFD';

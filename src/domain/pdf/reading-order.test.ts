@@ -46,6 +46,16 @@ describe('splitIntoColumns', () => {
     expect(getColumnWords([SPANNING_ROW, 'end', '', ...createColumnRows(['a', 'b'])])[0]).toBe('span end');
   });
 
+  it('separates columns from a table above them whose cells avoid the gutter', () => {
+    const tableRows = ['Oak', 'Ash', 'Elm', 'Yew'].map((name) => `${name.padEnd(29)}12`);
+
+    expect(getColumnWords([...tableRows, '', ...createColumnRows(['a', 'b'])])).toEqual([
+      'Oak 12 Ash 12 Elm 12 Yew 12',
+      'a1 a2 a3 a4',
+      'b1 b2 b3 b4',
+    ]);
+  });
+
   it('reads a table row by row', () => {
     const rows = ['Oak trees       12', 'Ash trees       7', 'Elm trees       30', 'Yew trees       4'];
 

@@ -77,13 +77,33 @@ function splitIntoBands(lines: TextLine[], gutter: number): Band[] {
   for (let index = 0; index <= lines.length; index++) {
     const line = lines[index];
     if (line && (line.left >= gutter || line.right <= gutter)) continue;
-    for (const part of splitStackedBands(lines.slice(startIndex, index), gutter))
-      addLines(part, hasColumns(part, gutter));
+    for (const part of splitStackedBands(lines.slice(startIndex, index), gutter)) {
+      if (hasColumns(part, gutter)) addLines(part, true);
+      else
+        for (const group of splitAtWhiteSpace(part))
+          addLines(group, splitAtGutter(group, gutter).every(isProse));
+    }
     if (line) addLines([line], false);
     if (line && isLastLineOfSpan(line, lines[index + 1], lines[index + 2])) addLines([lines[++index]], false);
     startIndex = index + 1;
   }
   return bands;
+}
+
+/** Splits where white space crosses the page, as between a table whose cells avoid the gutter and the columns below. */
+function splitAtWhiteSpace(lines: TextLine[]): TextLine[][] {
+  const groups: TextLine[][] = [];
+  lines.forEach((line, index) => {
+    if (index === 0 || isAfterGap(lines, index)) groups.push([line]);
+    else groups[groups.length - 1].push(line);
+  });
+  return groups;
+}
+
+function isAfterGap(lines: TextLine[], index: number): boolean {
+  return (
+    index > 0 && lines[index].baseline - lines[index - 1].baseline >= MIN_BAND_GAP * lines[index].fontSize
+  );
 }
 
 /** The short last line of a spanning paragraph avoids the gutter, but it is nearer to that paragraph than to the columns. */
@@ -118,12 +138,16 @@ function splitStackedBands(lines: TextLine[], gutter: number): TextLine[][] {
   let firstRightIndex = Infinity;
   let lastRightIndex = -1;
   lines.forEach((line, index) => {
-    const isAfterGap = index > 0 && line.baseline - lines[index - 1].baseline >= MIN_BAND_GAP * line.fontSize;
     const isFinished =
       lastLeftIndex < firstRightIndex &&
       lastRightIndex >= 0 &&
       lastRightIndex < firstLinesBelow[index].streamIndex;
-    if (isAfterGap && isFinished && firstLinesBelow[index].left < gutter && lastLeftIndex >= 0) {
+    if (
+      isAfterGap(lines, index) &&
+      isFinished &&
+      firstLinesBelow[index].left < gutter &&
+      lastLeftIndex >= 0
+    ) {
       parts.push(lines.slice(startIndex, index));
       [startIndex, lastLeftIndex, firstRightIndex, lastRightIndex] = [index, -1, Infinity, -1];
     }

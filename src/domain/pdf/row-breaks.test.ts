@@ -15,6 +15,20 @@ describe('paragraph starts', () => {
     ]);
   });
 
+  it('splits after a bold heading that leaves no room for the next word', async () => {
+    const texts = await parseTexts([
+      [
+        { text: 'Data Extraction and Assessment', style: 'bold' },
+        'Independently, two of the authors',
+        'extracted the data and then, in a',
+        'second step, compared it with all',
+        'studies.',
+      ],
+    ]);
+
+    expect(texts[0]).toBe('Data Extraction and Assessment');
+  });
+
   it('splits at vertical space after a full row', async () => {
     const rows = [
       'The first paragraph runs on into',

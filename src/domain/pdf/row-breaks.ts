@@ -1,4 +1,5 @@
 import { isLargerSize, isSameSize } from './font-sizes';
+import { isLongHeading } from './headings';
 import type { Block, Row } from './layout';
 import { endsEarly, getFilledFraction, getLastRow, isBold, isMonospace } from './row-measures';
 import {
@@ -105,6 +106,7 @@ function changesFont(context: RowContext): boolean {
   )
     return true;
   if (isBold(row) && !isBold(previous)) return isPreviousShort || isSentenceBoundary;
+  if (isLongHeading(block, row, context.typography)) return true;
   // The bold authors of a reference run on into its hanging indent.
   if (isBold(previous) && !isBold(row))
     return (

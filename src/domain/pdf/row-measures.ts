@@ -22,6 +22,10 @@ export function isBold(row: Row): boolean {
   return (row.style & LINE_STYLE.bold) !== 0;
 }
 
+export function hasBoldLead(row: Row): boolean {
+  return (row.style & LINE_STYLE.boldLead) !== 0;
+}
+
 export function isWide(row: Row): boolean {
   return row.right - row.left >= MIN_PROSE_WIDTH * row.fontSize;
 }

@@ -82,12 +82,21 @@ function createRow(lines: readonly TextLine[]): Row {
     baseline: mainLine.baseline,
     fontSize: mainLine.fontSize,
     firstWordWidth: firstLine.firstWordWidth,
-    style,
+    style: startsWithBoldLead(lines) ? style | LINE_STYLE.boldLead : style,
     direction: firstLine.direction,
     streamIndex: firstLine.streamIndex,
     page: firstLine.page,
     cellCount: style & LINE_STYLE.monospace ? 1 : cellCount,
   };
+}
+
+/** The space after a run-in heading can be wide enough to split its line. */
+function startsWithBoldLead(lines: readonly TextLine[]): boolean {
+  const { style, text } = lines[0];
+  return (
+    (style & LINE_STYLE.boldLead) !== 0 ||
+    (lines.length > 1 && (style & ~lines[1].style & LINE_STYLE.bold) !== 0 && /^[^.]+\.$/.test(text))
+  );
 }
 
 function countCells(lines: readonly TextLine[]): number {

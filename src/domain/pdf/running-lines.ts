@@ -10,6 +10,7 @@ import {
 import { isLargerSize, isSameSize, type BodyFont } from './font-sizes';
 import type { PageLines, TextLine } from './layout';
 import { mapPages } from './checkpoints';
+import { findOutermostNumbers, isSidePageNumber } from './side-page-numbers';
 import { endsSentence } from './text-patterns';
 
 /** An edge row, compared with the rows at its height on nearby pages. */
@@ -46,6 +47,7 @@ export async function findRunningLines(
 ): Promise<TextLine[][]> {
   const edges = await mapPages(pages, checkpoint, ({ lines }) => findPageEdges(lines));
   const sideKeys = await mapPages(pages, checkpoint, ({ sideLines }) => new Set(sideLines.map(getSideKey)));
+  const sideNumbers = await mapPages(pages, checkpoint, ({ lines }) => findOutermostNumbers(lines));
   const comparisons = new Map<EdgeRow, RowComparison>();
   const nearbyRowsByPage = await mapPages(edges, checkpoint, (pageEdges, pageIndex) => {
     const nearbyEdges = getNearby(edges, pageIndex);
@@ -68,6 +70,9 @@ export async function findRunningLines(
       ...[top[0], bottom[0]]
         .filter((row) => row && isLonePageNumber(row, nearbyRowsByPage[pageIndex]))
         .map((row) => row.lines[0]),
+      ...sideNumbers[pageIndex].filter((line) =>
+        isSidePageNumber(line, getNearby(sideNumbers, pageIndex).flat()),
+      ),
       ...page.sideLines.filter(isRunningSideLine),
     ];
   });

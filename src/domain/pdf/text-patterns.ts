@@ -31,6 +31,10 @@ export function startsMidSentence(text: string): boolean {
   return MID_SENTENCE_START.test(text);
 }
 
+export function startsWithCapital(text: string): boolean {
+  return /^\p{Lu}/u.test(text);
+}
+
 export function startsWithoutCase(text: string): boolean {
   return /^\p{Lo}/u.test(text);
 }
