@@ -32,6 +32,7 @@ function createPages(createRows: (page: number) => RowFixture[]): RowFixture[][]
 describe('removed lines', () => {
   it.each<[string, (page: number) => RowFixture[]]>([
     ['a header on every page', () => [createHeader('A Book of Trees')]],
+    ['a header that ends in "et al."', (page) => [createHeader(page % 2 === 0 ? 'Lee et al.' : 'Trees')]],
     ['headers that alternate', (page) => [createHeader(page % 2 === 0 ? 'A Book of Trees' : 'Ann Lee')]],
     [
       'headers that change by chapter',

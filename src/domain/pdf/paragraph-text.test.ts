@@ -18,6 +18,8 @@ async function joinRows(firstRow: string, secondRow: string, otherText = ''): Pr
 describe('line-end hyphens', () => {
   it.each([
     ['capabili-', 'ties', '', 'capabilities'],
+    ['disci\u2011', 'plines', '', 'disciplines'],
+    ['land\u2011', 'use', 'land\u2011use', 'land\u2011use'],
     ['self-', 'governed', '', 'self-governed'],
     ['self-', 'ish', '', 'selfish'],
     ['Anglo-', 'Saxon', '', 'Anglo-Saxon'],

@@ -125,7 +125,8 @@ function isAtSameHeight(row: EdgeRow, other: EdgeRow, bodyFont: BodyFont): boole
 /** Whether the row is a heading, or a sentence in body type. Estimated sizes cannot show either. */
 function isSetAsBody({ lines }: EdgeRow, { size, isEstimated }: BodyFont): boolean {
   const [{ fontSize, text }] = lines;
-  const isSentence = lines.length === 1 && endsSentence(text) && !isLargerSize(size, fontSize);
+  const isSentence =
+    lines.length === 1 && endsSentence(text) && !text.endsWith(' et al.') && !isLargerSize(size, fontSize);
   return !isEstimated && (isSentence || fontSize > MAX_HEADER_SIZE_RATIO * size);
 }
 

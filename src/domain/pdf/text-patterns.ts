@@ -6,8 +6,8 @@ const ENUMERATOR = /^(?:[-–—] |\(?(?:\d{1,3}|[a-z]|[ivx]{1,4})[.)] |\[\w{1,1
 const CAPTION_LABEL =
   /^(?:fig(?:ur[ae]?)?|tab(?:le(?:au)?|ell[ae]|ela|la)?|abb(?:ildung)?|chart|graph|gráfico|quadro|cuadro|scheme|listing|plate|exhibit|рис(?:унок)?|таблица|rysunek|شكل|جدول|[図图表])\.? ?[a-z]?\d+(?:[.-]\d+)*/i;
 const CAPTION_TEXT_START = /^(?:$|\s?[.:：|–—-]| (?!\p{Ll}))/u;
-// OCR layers mark a line-end hyphen with the not sign.
-const HYPHENS = '-‐¬';
+// OCR layers mark a line-end hyphen with the not sign, and some InDesign fonts map it to the non-breaking hyphen.
+const HYPHENS = '-\u2010\u2011¬';
 const LEADER_END = /(?:\. ?){4,}\s*[\divxlc]+$/;
 // The patterns that end in "$" need only a line's last characters, and a regular expression tries every start.
 const TAIL_LENGTH = 16;

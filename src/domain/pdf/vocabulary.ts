@@ -22,7 +22,7 @@ type WordPair = [left: string, right: string];
 const LETTERS = 'a-zß-öø-ɏ\\u0300-\\u058f\\u1e00-\\u1fff';
 // With its unknown glyph, a damaged word does not count as its two halves.
 const WORD = new RegExp(`[${LETTERS}${UNKNOWN_GLYPH}]+`, 'g');
-const HYPHENATED_SUFFIX = new RegExp(`[-‐][${LETTERS}]+`, 'g');
+const HYPHENATED_SUFFIX = new RegExp(`[-\u2010\u2011][${LETTERS}]+`, 'g');
 const LETTER = new RegExp(`[${LETTERS}]`);
 const FIRST_WORD = new RegExp(`^[${LETTERS}]*`);
 const MAX_WORD_LENGTH = 40;
