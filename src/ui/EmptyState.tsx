@@ -6,6 +6,9 @@ import { Text } from './Text';
 import type { Tone } from './theme/colors';
 import { SPACING } from './theme/metrics';
 
+// A longer title would leave its last word on a second line at the large size.
+const MAX_LARGE_TITLE_LENGTH = 24;
+
 interface EmptyStateProps {
   title: string;
   message?: string;
@@ -30,7 +33,12 @@ export function EmptyState({
     <View style={styles.container}>
       {illustration ?? (icon && <IconTile icon={icon} tone={tone} size={64} />)}
       <View style={styles.texts}>
-        <Text role="heading" preset="title" isCentered style={styles.title}>
+        <Text
+          role="heading"
+          preset="title"
+          isCentered
+          style={title.length <= MAX_LARGE_TITLE_LENGTH && styles.largeTitle}
+        >
           {title}
         </Text>
         {message !== undefined && (
@@ -53,7 +61,7 @@ const styles = StyleSheet.create({
     paddingVertical: SPACING.xxxl,
   },
   texts: { width: '100%', alignItems: 'center', gap: SPACING.sm },
-  title: { fontSize: 22, lineHeight: 28 },
+  largeTitle: { fontSize: 24, lineHeight: 30 },
   message: { maxWidth: 310 },
   actions: { width: '100%', maxWidth: 250, gap: SPACING.sm },
 });
