@@ -54,6 +54,7 @@ export async function openEpubArchive(source: ByteSource, checkpoint: Checkpoint
   return {
     ...archive,
     entries,
+    readEntry: (entry) => archive.readEntry(entry, checkpoint),
     findEntry: (path) => entriesByName.get(path) ?? entriesByFoldedPath.get(foldPath(path)),
 
     reserveMarkup(markupEntries) {

@@ -1,5 +1,6 @@
 import { Inflate, inflateSync } from 'fflate';
 import type { ByteSource } from '../byte-source';
+import type { Checkpoint } from '../checkpoint';
 import { AppError } from '../errors/app-error';
 import { readCentralDirectory, readRecord } from './central-directory';
 import { createCrc32Hasher } from './crc32';
@@ -11,19 +12,19 @@ const INFLATE_STEP_BYTE_COUNT = 16 * 1024;
 // A valid stream yields output at least once for each stored block of 64 KiB. fflate buffers any other input.
 const MAX_STEP_COUNT_WITHOUT_OUTPUT = 8;
 // An entry within both sizes is inflated in one step.
-const SMALL_ENTRY = { compressedByteCount: 64 * 1024, byteCount: 512 * 1024 };
+const SMALL_ENTRY = { compressedByteCount: 32 * 1024, byteCount: 128 * 1024 };
 // Small enough to parse within one time slice on a phone.
-const OUTPUT_BYTE_COUNT = 64 * 1024;
+const OUTPUT_BYTE_COUNT = 32 * 1024;
 
 export type ByteConsumer = (bytes: Uint8Array) => Promise<void>;
 
 /** Every failure that the archive's content causes is a `zip-damaged` error. */
 export interface ZipArchive {
   readonly entries: readonly ZipEntry[];
-  /** Passes the content to `consumeBytes` in parts of at most 64 KiB, then checks its size and CRC-32. */
+  /** Passes the content to `consumeBytes` in parts of at most 32 KiB, then checks its size and CRC-32. */
   streamEntry(entry: ZipEntry, consumeBytes: ByteConsumer): Promise<void>;
   /** Allocates `entry.byteCount` bytes, so the caller checks that value first. */
-  readEntry(entry: ZipEntry): Promise<Uint8Array>;
+  readEntry(entry: ZipEntry, checkpoint?: Checkpoint): Promise<Uint8Array>;
 }
 
 function createEntryError(entry: ZipEntry, problem: string, cause?: unknown): AppError {
@@ -106,12 +107,13 @@ async function streamEntry(source: ByteSource, entry: ZipEntry, consumeBytes: By
   if (hasher.digest() !== entry.crc32) throw createEntryError(entry, 'does not match its CRC-32');
 }
 
-async function readEntry(source: ByteSource, entry: ZipEntry): Promise<Uint8Array> {
+async function readEntry(source: ByteSource, entry: ZipEntry, checkpoint?: Checkpoint): Promise<Uint8Array> {
   const content = new Uint8Array(entry.byteCount);
   let offset = 0;
   await streamEntry(source, entry, async (bytes) => {
     content.set(bytes, offset);
     offset += bytes.length;
+    await checkpoint?.();
   });
   return content;
 }
@@ -121,6 +123,6 @@ export async function openZipArchive(source: ByteSource): Promise<ZipArchive> {
   return {
     entries: await readCentralDirectory(source),
     streamEntry: (entry, consumeBytes) => streamEntry(source, entry, consumeBytes),
-    readEntry: (entry) => readEntry(source, entry),
+    readEntry: (entry, checkpoint) => readEntry(source, entry, checkpoint),
   };
 }
