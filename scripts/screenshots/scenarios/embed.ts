@@ -4,7 +4,7 @@ import { slowDownJobs } from '../../browser/job-slowdown';
 import { createDemoEpub, HEDGEROW_EPUB } from '../demo-documents';
 import type { Scenario } from '../scenario';
 
-const CHAPTER_COUNT = 52;
+const CHAPTER_COUNT = 150;
 
 async function setPageHidden({ page }: AppDriver, isHidden: boolean): Promise<void> {
   await page.evaluate((value) => {
@@ -19,7 +19,7 @@ export const EMBED_SCENARIOS: Scenario[] = [
     async run(app, capture) {
       await createCorpus(app, 'Field Notes');
       const headings = Array.from({ length: CHAPTER_COUNT }, (_, index) => `Walk ${index + 1}`);
-      await addSources(app, [createDemoEpub('A Year of Weekly Walks', 'Valley Naturalists', headings)]);
+      await addSources(app, [createDemoEpub('Three Years of Weekly Walks', 'Valley Naturalists', headings)]);
       await app.press('Embed');
       await app.waitForText(/chunks to embed$/);
       await capture('embed-idle');

@@ -46,6 +46,9 @@ export const EXPORT_SCENARIOS: Scenario[] = [
       await capture('export-blocked-unembedded', { isMainScreen: true });
       await app.goBack();
 
+      await app.press('More actions for Hedgerows');
+      await app.press('Delete');
+      await app.press('Delete source');
       await embedCorpus(app);
       await app.press('A Year on the Salt Marsh');
       await app.press('The Shape of the Shore');
