@@ -1,11 +1,14 @@
 import { PDFDict, PDFDocument, PDFName } from 'pdf-lib';
 import { listSources } from '../../src/db/queries/source-rows';
+import { createMemoryByteSource } from '../../src/domain/byte-source';
 import { AppError } from '../../src/domain/errors/app-error';
 import type { PdfEngine } from '../../src/platform/pdf-engine';
+import { restoreBackup } from '../../src/use-cases/backup/restore-backup';
 import { createCorpus } from '../../src/use-cases/corpora/create-corpus';
 import { exportCorpus } from '../../src/use-cases/export/export-corpus';
 import { importSource } from '../../src/use-cases/import/import-source';
 import { createExternalFile } from '../fakes/fake-external-files';
+import { createBackupBytes } from '../fixtures/backup-fixture';
 import { createEpub, createEpubFromMarkup, createXhtml } from '../fixtures/epub-fixture';
 import { createExportableCorpus } from '../fixtures/exportable-corpus';
 import { createPdf } from '../fixtures/pdf-fixture';
@@ -82,6 +85,20 @@ describe('importing', () => {
     expect(listSources(context.database, corpusId)).toMatchObject([
       { status: 'error', errorMessage: 'This PDF took too long to read. It may be damaged.' },
     ]);
+  });
+});
+
+describe('restoring', () => {
+  it('reports a damaged entry size as damage, not as a lack of space', async () => {
+    const { context, corpusId } = await createExportableCorpus();
+    const backup = Buffer.from(await createBackupBytes(context, corpusId));
+    const name = 'original.epub';
+    // The ZIP64 field follows the name in the directory: an id, a length, then the uncompressed size.
+    backup.writeBigUInt64LE(2n ** 40n, backup.lastIndexOf(name) + name.length + 4);
+
+    const restore = restoreBackup(await createTestContext(), createMemoryByteSource(backup));
+
+    await expect(restore).rejects.toMatchObject({ code: 'backup-damaged' });
   });
 });
 

@@ -5,7 +5,7 @@ import type { ByteSource } from '../../domain/byte-source';
 import { AppError } from '../../domain/errors/app-error';
 import { LineDecoder } from '../../domain/json-lines';
 import { BYTES_PER_MEGABYTE, MAX_MARKUP_BYTE_COUNT } from '../../domain/limits';
-import { LOCAL_HEADER } from '../../domain/zip/zip-format';
+import { LOCAL_HEADER, METHOD_STORED } from '../../domain/zip/zip-format';
 import { openZipArchive, type ByteConsumer } from '../../domain/zip/zip-reader';
 import type { CryptoProvider } from '../../platform/crypto-provider';
 import { createCheckpoint, type JobOptions } from '../jobs/job';
@@ -62,6 +62,11 @@ export async function openBackup(
     manifest.files.map(({ name, sha256 }) => {
       const entry = entriesByName.get(name);
       assertBackupRule(entry !== undefined, `the archive has the listed file "${name}"`);
+      // Otherwise a damaged size would be reported as a lack of space.
+      assertBackupRule(
+        entry.compressionMethod !== METHOD_STORED || entry.byteCount === entry.compressedByteCount,
+        `the two sizes of the uncompressed file "${name}" are equal`,
+      );
       return [name, { entry, sha256 }];
     }),
   );
