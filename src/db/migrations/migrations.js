@@ -9,4 +9,3 @@ import m0001 from './0001_keyword_index.sql';
 m0001
     }
   }
-  // d472025eeb22
