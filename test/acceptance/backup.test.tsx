@@ -10,7 +10,7 @@ import { createHashedEmbedder } from '../fakes/hashed-embedder';
 import { createBackupBytes, editBackupEntries, editBackupManifest } from '../fixtures/backup-fixture';
 import { seedChapters } from '../fixtures/chapter-corpus';
 import { createTestContext, type TestContext } from '../fixtures/seed-corpus';
-import { flushUpdates, press, renderApp } from '../support/render-app';
+import { flushUpdates, pressControl, renderApp } from '../support/render-app';
 
 let oldPhone: TestContext;
 let newPhone: TestContext;
@@ -32,21 +32,21 @@ async function exportBundle(phone: TestContext): Promise<Uint8Array> {
 
 async function openBackupScreen(): Promise<void> {
   await renderApp(oldPhone, `/corpus/${corpusId}`);
-  await press(/^Not backed up yet/);
+  await pressControl(/^Not backed up yet/);
 }
 
 async function restoreThroughScreen(phone: TestContext, bytes: Uint8Array): Promise<void> {
   phone.documentPicker.queueFiles(createExternalFile('backup.zip', bytes));
   await renderApp(phone, '/');
-  await press('Open a file');
-  await press(/^Restore a backup/);
-  await press('Choose a backup');
+  await pressControl('Open a file');
+  await pressControl(/^Restore a backup/);
+  await pressControl('Choose a backup');
 }
 
 async function exportThroughScreen(phone: TestContext): Promise<{ corpus: object; chunks: object[] }> {
-  await press('Open corpus');
-  await press('Export');
-  await press('Sign and export');
+  await pressControl('Open corpus');
+  await pressControl('Export');
+  await pressControl('Sign and export');
   await waitFor(() => expect(phone.shareSheet.sharedFiles).toHaveLength(1));
   return JSON.parse(strFromU8(phone.shareSheet.sharedFiles[0].bytes));
 }
@@ -68,7 +68,7 @@ describe('Back up', () => {
   it('says that the file contains the original documents before it is shared', async () => {
     await openBackupScreen();
 
-    await press('Make backup');
+    await pressControl('Make backup');
 
     expect(await screen.findByText('This file contains your original documents')).toBeOnTheScreen();
     expect(oldPhone.shareSheet.sharedFiles).toEqual([]);
@@ -76,9 +76,9 @@ describe('Back up', () => {
 
   it('shares a ZIP file named after the corpus', async () => {
     await openBackupScreen();
-    await press('Make backup');
+    await pressControl('Make backup');
 
-    await press('Share');
+    await pressControl('Share');
 
     expect(oldPhone.shareSheet.sharedFiles).toMatchObject([
       { mimeType: 'application/zip', path: expect.stringMatching(/\/Field Notes backup [\d -]+\.zip$/) },
@@ -87,28 +87,28 @@ describe('Back up', () => {
 
   it('shows the last backup on Corpus Detail after a save', async () => {
     await openBackupScreen();
-    await press('Make backup');
+    await pressControl('Make backup');
 
-    await press('Save to a folder');
-    await press('Done');
+    await pressControl('Save to a folder');
+    await pressControl('Done');
 
     expect(await screen.findByRole('button', { name: /^Last backup today/ })).toBeOnTheScreen();
   });
 
   it('deletes its own copy of the file when the screen closes', async () => {
     await openBackupScreen();
-    await press('Make backup');
-    await press('Save to a folder');
+    await pressControl('Make backup');
+    await pressControl('Save to a folder');
 
-    await press('Done');
+    await pressControl('Done');
 
     await waitFor(async () => expect(await listBackupFiles()).toEqual([]));
   });
 
   it('keeps a shared file for the receiving app when the screen closes', async () => {
     await openBackupScreen();
-    await press('Make backup');
-    await press('Share');
+    await pressControl('Make backup');
+    await pressControl('Share');
 
     act(() => router.back());
     await flushUpdates();
@@ -119,9 +119,9 @@ describe('Back up', () => {
   it('can be cancelled', async () => {
     await openBackupScreen();
     const resumeJob = suspendFreeSpaceCheck(oldPhone);
-    await press('Make backup');
+    await pressControl('Make backup');
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await resumeJob();
 
     expect(await screen.findByRole('button', { name: 'Make backup' })).toBeOnTheScreen();
@@ -132,7 +132,7 @@ describe('Back up', () => {
     await openBackupScreen();
     oldPhone.fileStore.setFreeByteCount(10);
 
-    await press('Make backup');
+    await pressControl('Make backup');
 
     expect(await screen.findByText('Not enough space')).toBeOnTheScreen();
   });
@@ -141,7 +141,7 @@ describe('Back up', () => {
     await oldPhone.fileStore.deletePath(getSource(oldPhone.database, sourceId).filePath);
     await openBackupScreen();
 
-    await press('Make backup');
+    await pressControl('Make backup');
 
     expect(await screen.findByText('1 file could not be included')).toBeOnTheScreen();
   });
@@ -151,8 +151,8 @@ describe('Restore', () => {
   it('continues the chain with identical chunks on another phone', async () => {
     const firstBundle = await exportBundle(oldPhone);
     await openBackupScreen();
-    await press('Make backup');
-    await press('Save to a folder');
+    await pressControl('Make backup');
+    await pressControl('Save to a folder');
     screen.unmount();
 
     await restoreThroughScreen(newPhone, oldPhone.shareSheet.savedFiles[0].bytes);
@@ -172,7 +172,7 @@ describe('Restore', () => {
     await restoreThroughScreen(newPhone, backup);
     newPhone.documentPicker.queueFiles(createExternalFile('v2.corpus', laterBundle));
 
-    await press('Add later versions');
+    await pressControl('Add later versions');
     await screen.findByText('The next export is version 3');
     const nextBundle = await exportThroughScreen(newPhone);
 
@@ -208,7 +208,7 @@ describe('Restore', () => {
     await restoreThroughScreen(oldPhone, await createBackupBytes(oldPhone, corpusId));
     await screen.findByText('Already here');
 
-    await press(/^Field Notes/);
+    await pressControl(/^Field Notes/);
 
     expect(await screen.findByRole('button', { name: 'Export' })).toBeOnTheScreen();
   });
@@ -217,7 +217,7 @@ describe('Restore', () => {
     const resumeJob = suspendFreeSpaceCheck(newPhone);
     await restoreThroughScreen(newPhone, await createBackupBytes(oldPhone, corpusId));
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await resumeJob();
 
     expect(await screen.findByText('Restore cancelled')).toBeOnTheScreen();

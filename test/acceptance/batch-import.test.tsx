@@ -11,7 +11,7 @@ import { createBook } from '../fixtures/book-fixture';
 import { createPdf } from '../fixtures/pdf-fixture';
 import { createTestContext, type TestContext } from '../fixtures/seed-corpus';
 import { createProse } from '../fixtures/text-fixture';
-import { enterText, flushUpdates, press, renderApp } from '../support/render-app';
+import { enterText, flushUpdates, pressControl, renderApp } from '../support/render-app';
 
 const COPYRIGHT_NOTICE = 'Copyright 1854 Ticknor and Fields. All rights reserved.';
 
@@ -41,7 +41,7 @@ function createStalledFile(title: string): { file: FakeExternalFile; resumeReadi
 async function chooseFiles(...files: ExternalFile[]): Promise<void> {
   context.documentPicker.queueFiles(...files);
   await renderApp(context, `/corpus/${corpusId}`);
-  await press('Import');
+  await pressControl('Import');
 }
 
 function getSourceTitles(): string[] {
@@ -76,12 +76,12 @@ describe('several files', () => {
   it('go from the chooser to a signed bundle', async () => {
     await chooseFiles(createBookFile('Walden'), createBookFile('Selborne'));
 
-    await press('Extract all with defaults');
-    await press('Embed 4 chunks');
+    await pressControl('Extract all with defaults');
+    await pressControl('Embed 4 chunks');
     await screen.findByText('Everything is embedded');
     act(() => router.back());
-    await press('Export');
-    await press('Sign and export');
+    await pressControl('Export');
+    await pressControl('Sign and export');
 
     await waitFor(() => expect(context.shareSheet.sharedFiles).toHaveLength(1));
     expect(listExports(context.database, corpusId)).toMatchObject([{ version: 1, chunkCount: 4 }]);
@@ -90,7 +90,7 @@ describe('several files', () => {
   it('keep their noise sections by default', async () => {
     await chooseFiles(createBookFile('Walden'), createBookFile('Selborne'));
 
-    await press('Extract all with defaults');
+    await pressControl('Extract all with defaults');
 
     await screen.findByRole('heading', { name: '2 sources extracted' });
     expect(countCopyrightChunks()).toBe(2);
@@ -99,8 +99,8 @@ describe('several files', () => {
   it('lose their noise sections after the opt-in', async () => {
     await chooseFiles(createBookFile('Walden'), createBookFile('Selborne'));
 
-    await press('Leave out likely noise', 'switch');
-    await press('Extract all with defaults');
+    await pressControl('Leave out likely noise', 'switch');
+    await pressControl('Extract all with defaults');
 
     await screen.findByRole('heading', { name: '2 sources extracted' });
     expect(countCopyrightChunks()).toBe(0);
@@ -108,17 +108,17 @@ describe('several files', () => {
 
   it('can be extracted later from Corpus Detail', async () => {
     await chooseFiles(createBookFile('Walden'), createBookFile('Selborne'));
-    await press('Close');
+    await pressControl('Close');
 
-    await press('Extract all');
-    await press('Extract all with defaults');
+    await pressControl('Extract all');
+    await pressControl('Extract all with defaults');
 
     expect(await screen.findByRole('heading', { name: '2 sources extracted' })).toBeOnTheScreen();
   });
 
   it('return to the queue after one is opened', async () => {
     await chooseFiles(createBookFile('Walden'), createBookFile('Selborne'));
-    await press('Walden.epub');
+    await pressControl('Walden.epub');
     await findExtractionSaveButton();
 
     act(() => router.back());
@@ -131,7 +131,7 @@ describe('several files', () => {
     await chooseFiles(createBookFile('Walden'), file);
     await screen.findByText('2 sections found');
 
-    await press('Cancel');
+    await pressControl('Cancel');
     resumeReading();
 
     expect(await screen.findByText('1 cancelled')).toBeOnTheScreen();
@@ -142,7 +142,7 @@ describe('several files', () => {
   it('ask before a dismissal stops the import', async () => {
     await chooseFiles(createStalledFile('Walden').file, createBookFile('Selborne'));
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect(await screen.findByRole('heading', { name: 'Stop importing?' })).toBeOnTheScreen();
   });
@@ -175,14 +175,14 @@ describe('a duplicate', () => {
   });
 
   it('is not added by Open existing', async () => {
-    await press('Open existing');
+    await pressControl('Open existing');
 
     await findExtractionSaveButton();
     expect(getSourceTitles()).toEqual(['Walden']);
   });
 
   it('is added by Add anyway', async () => {
-    await press('Add anyway');
+    await pressControl('Add anyway');
 
     await findExtractionSaveButton();
     expect(getSourceTitles()).toEqual(['Walden', 'Walden']);
@@ -200,16 +200,16 @@ describe('"Open in"', () => {
   });
 
   it('imports the file that launched the app into the chosen corpus', async () => {
-    await press('Field Notes');
+    await pressControl('Field Notes');
 
     await findExtractionSaveButton();
     expect(getSourceTitles()).toEqual(['Walden']);
   });
 
   it('imports into a corpus that is created there', async () => {
-    await press('New corpus');
+    await pressControl('New corpus');
     await enterText('Title', 'Letters');
-    await press('Create');
+    await pressControl('Create');
 
     await findExtractionSaveButton();
     act(() => router.back());
@@ -220,7 +220,7 @@ describe('"Open in"', () => {
   it('adds a second file to the same choice', async () => {
     act(() => context.incomingFiles.deliverFile(createBookFile('Selborne')));
 
-    await press('Field Notes');
+    await pressControl('Field Notes');
 
     expect(await screen.findByRole('heading', { name: '2 files imported' })).toBeOnTheScreen();
   });

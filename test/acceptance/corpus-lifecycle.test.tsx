@@ -11,7 +11,7 @@ import { createExternalFile } from '../fakes/fake-external-files';
 import { createBook } from '../fixtures/book-fixture';
 import { createZip } from '../fixtures/epub-fixture';
 import { createTestContext, seedCorpus, type TestContext } from '../fixtures/seed-corpus';
-import { enterText, press, renderApp } from '../support/render-app';
+import { enterText, pressControl, renderApp } from '../support/render-app';
 
 let context: TestContext;
 
@@ -28,9 +28,9 @@ it('check 1, fresh install: shows "No corpora yet"', async () => {
 it('check 2, create corpus: shows the import prompt, and 0 sources on its card', async () => {
   await renderApp(context);
 
-  await press('Create');
+  await pressControl('Create');
   await enterText('Title', 'Field Notes');
-  await press('Create');
+  await pressControl('Create');
 
   expect(await screen.findByText('Import a PDF or EPUB to begin')).toBeOnTheScreen();
   act(() => router.back());
@@ -43,7 +43,7 @@ it('check 3, wrong file type: rejects a .docx with a message and adds no source'
   context.documentPicker.queueFiles(createExternalFile('notes.docx', docx));
   await renderApp(context, `/corpus/${corpus.id}`);
 
-  await press('Import');
+  await pressControl('Import');
 
   expect(await screen.findByRole('alert', { name: 'This file is not a PDF or an EPUB.' })).toBeOnTheScreen();
   expect(listSources(context.database, corpus.id)).toEqual([]);
@@ -55,9 +55,9 @@ it('check 12, delete corpus: removes its sources, chunks and export files', asyn
   await exportCorpus(context, { corpusId: corpus.id });
   await renderApp(context, `/corpus/${corpus.id}`);
 
-  await press('Corpus menu');
-  await press('Delete');
-  await press('Delete corpus');
+  await pressControl('Corpus menu');
+  await pressControl('Delete');
+  await pressControl('Delete corpus');
 
   expect(await screen.findByRole('heading', { name: 'No corpora yet' })).toBeOnTheScreen();
   const tables = [corpora, sources, chunks, corpusExports];

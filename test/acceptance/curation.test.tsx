@@ -6,7 +6,7 @@ import { createEpub } from '../fixtures/epub-fixture';
 import { createParagraphs, createSingleChapterEpub } from '../fixtures/paragraph-fixture';
 import { createTestContext, seedCorpus, type TestContext } from '../fixtures/seed-corpus';
 import { createProse } from '../fixtures/text-fixture';
-import { press, renderApp } from '../support/render-app';
+import { pressControl, renderApp } from '../support/render-app';
 
 let context: TestContext;
 
@@ -21,7 +21,7 @@ async function openExtraction(document: Uint8Array): Promise<string> {
 }
 
 async function pressSave(): Promise<void> {
-  await press('Save');
+  await pressControl('Save');
   await screen.findByRole('button', { name: 'Re-extract' });
 }
 
@@ -36,8 +36,8 @@ it('check 4: unchecked chapters get no chunks', async () => {
   }));
   const sourceId = await openExtraction(createEpub({ title: 'Field Guide', chapters }));
 
-  await press('Chapter 1', 'checkbox');
-  await press('Chapter 2', 'checkbox');
+  await pressControl('Chapter 1', 'checkbox');
+  await pressControl('Chapter 2', 'checkbox');
   await pressSave();
 
   const { sections } = getSourceOverview(context, sourceId);
@@ -73,9 +73,9 @@ it('check 7: removing a boundary makes the merged chunk stale and blocks Export 
   const { corpus, sources } = await seedCorpus(context, { documents, stage: 'embedded' });
   await renderApp(context, `/source/${sources[0].id}`);
 
-  await press('Chapter 1');
-  await press('Merge chunks 1 and 2');
-  await press('Save');
+  await pressControl('Chapter 1');
+  await pressControl('Merge chunks 1 and 2');
+  await pressControl('Save');
   expect(listChunks()).toMatchObject([{ wordCount: 600, status: 'stale' }]);
 
   act(() => router.navigate(`/corpus/${corpus.id}/export`));
@@ -83,7 +83,7 @@ it('check 7: removing a boundary makes the merged chunk stale and blocks Export 
   expect(screen.getByRole('button', { name: 'Sign and export' })).toBeDisabled();
 
   act(() => router.navigate(`/corpus/${corpus.id}/embed`));
-  await press('Embed 1 chunk');
+  await pressControl('Embed 1 chunk');
   await screen.findByText('Everything is embedded');
   act(() => router.back());
   expect(await screen.findByRole('button', { name: 'Sign and export', disabled: false })).toBeOnTheScreen();

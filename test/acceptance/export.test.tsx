@@ -11,12 +11,12 @@ import { createExportableCorpus, RIVERS_BOOK } from '../fixtures/exportable-corp
 import { createPdf } from '../fixtures/pdf-fixture';
 import { createTestContext } from '../fixtures/seed-corpus';
 import { createProse } from '../fixtures/text-fixture';
-import { press, renderApp } from '../support/render-app';
+import { pressControl, renderApp } from '../support/render-app';
 
 /** Starts and ends on Corpus Detail. */
 async function exportVersion(version: number): Promise<void> {
-  await press('Export');
-  await press('Sign and export');
+  await pressControl('Export');
+  await pressControl('Sign and export');
   await screen.findByRole('heading', { name: `Version ${version} exported` });
   act(() => router.back());
 }
@@ -37,7 +37,7 @@ it('check 9: two exports are versions 1 and 2, linked by hash', async () => {
 
   await exportVersion(1);
   await exportVersion(2);
-  await press('History');
+  await pressControl('History');
 
   expect(await screen.findByLabelText('Version 2: Verified')).toBeOnTheScreen();
   expect(await screen.findByLabelText('Version 1: Verified')).toBeOnTheScreen();
@@ -75,11 +75,11 @@ it.each([
   jest.spyOn(globalThis, 'fetch').mockImplementation(failConnection);
   await renderApp(context, `/corpus/${corpusId}`);
 
-  await press('Import');
-  await press('Save');
+  await pressControl('Import');
+  await pressControl('Save');
   await screen.findByRole('button', { name: 'Re-extract' });
   act(() => router.back());
-  await press(/^Embed \d+ chunks?$/);
+  await pressControl(/^Embed \d+ chunks?$/);
   await screen.findByText('Everything is embedded');
   act(() => router.back());
   await exportVersion(1);

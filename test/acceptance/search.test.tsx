@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { seedChapters } from '../fixtures/chapter-corpus';
 import { createTestContext } from '../fixtures/seed-corpus';
-import { enterText, press, renderApp } from '../support/render-app';
+import { enterText, pressControl, renderApp } from '../support/render-app';
 
 describe('check 8, zero weight', () => {
   it.each(['Meaning', 'Meaning + words'])(
@@ -11,14 +11,14 @@ describe('check 8, zero weight', () => {
       const context = await createTestContext();
       const { corpusId, sourceId } = await seedChapters(context);
       await renderApp(context, `/corpus/${corpusId}/search`);
-      await press(modeLabel, 'radio');
+      await pressControl(modeLabel, 'radio');
       await enterText('Search', 'otters hunting eels');
       await screen.findByRole('button', { name: /^Result 1: Otters hunt eels/ });
 
       act(() => router.navigate(`/source/${sourceId}`));
-      await press('Decrease weight of Otters');
+      await pressControl('Decrease weight of Otters');
       await screen.findByText('0.5×');
-      await press('Decrease weight of Otters');
+      await pressControl('Decrease weight of Otters');
       await screen.findByText('0×');
       act(() => router.back());
 

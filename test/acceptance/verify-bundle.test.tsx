@@ -4,7 +4,7 @@ import { createExternalFile, type FakeExternalFile } from '../fakes/fake-externa
 import { createUnsignedBundle, encodeBundle, replaceText, signBundle } from '../fixtures/bundle-fixture';
 import { createExportableCorpus, RIVERS_BOOK } from '../fixtures/exportable-corpus';
 import { createTestContext, type TestContext } from '../fixtures/seed-corpus';
-import { press, renderApp } from '../support/render-app';
+import { pressControl, renderApp } from '../support/render-app';
 
 const FOREIGN_BYTES = encodeBundle(signBundle(createUnsignedBundle()));
 
@@ -12,7 +12,7 @@ async function openFile(context: TestContext, bytes: Uint8Array): Promise<FakeEx
   const file = createExternalFile('notes.corpus', bytes);
   context.documentPicker.queueFiles(file);
   await renderApp(context, '/verify');
-  await press('Choose a file');
+  await pressControl('Choose a file');
   return file;
 }
 
@@ -80,7 +80,7 @@ it('names the size limit', async () => {
   });
   await renderApp(context, '/verify');
 
-  await press('Choose a file');
+  await pressControl('Choose a file');
 
   expect(await screen.findByText('This file is larger than the 300 MB limit.')).toBeOnTheScreen();
 });
@@ -96,7 +96,7 @@ it("releases the system's copy of an invalid file", async () => {
 it('keeps the result when the next choice is cancelled', async () => {
   await openFile(await createTestContext(), FOREIGN_BYTES);
 
-  await press('Choose another file');
+  await pressControl('Choose another file');
 
   expect(screen.getByRole('heading', { name: 'Valid bundle' })).toBeOnTheScreen();
 });

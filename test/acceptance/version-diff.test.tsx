@@ -9,7 +9,7 @@ import {
   type ExportableCorpus,
 } from '../fixtures/exportable-corpus';
 import { createProse } from '../fixtures/text-fixture';
-import { press, renderApp } from '../support/render-app';
+import { pressControl, renderApp } from '../support/render-app';
 
 /** Exports version 1, then removes one chunk, reweights one and adds a source. */
 async function createRevisedCorpus(): Promise<ExportableCorpus> {
@@ -23,7 +23,7 @@ async function createRevisedCorpus(): Promise<ExportableCorpus> {
 
 async function openNextChanges({ context, corpusId }: ExportableCorpus): Promise<void> {
   await renderApp(context, `/corpus/${corpusId}/export`);
-  await press('What changed since version 1');
+  await pressControl('What changed since version 1');
 }
 
 it('counts the changes since the previous version on Export', async () => {
@@ -37,16 +37,16 @@ it('counts the changes since the previous version on Export', async () => {
 it('shows the text of an added source', async () => {
   await openNextChanges(await createRevisedCorpus());
 
-  await press('Hills');
+  await pressControl('Hills');
 
   expect(await screen.findByText('Wind strips the soil from the crest.')).toBeOnTheScreen();
 });
 
 it('shows the old and new weight of a reweighted chunk', async () => {
   await openNextChanges(await createRevisedCorpus());
-  await press('Rivers');
+  await pressControl('Rivers');
 
-  await press('Reweighted', 'radio');
+  await pressControl('Reweighted', 'radio');
 
   expect(await screen.findByText('Silt settles where the river slows.')).toBeOnTheScreen();
   expect(screen.getByText('Weight 1× → 2×')).toBeOnTheScreen();
@@ -58,7 +58,7 @@ it('shows the text of a deleted source', async () => {
   await deleteSource(corpus.context, corpus.sources[1].id);
   await openNextChanges(corpus);
 
-  await press('Hills');
+  await pressControl('Hills');
 
   expect(await screen.findByText('Wind strips the soil from the crest.')).toBeOnTheScreen();
 });
@@ -70,7 +70,7 @@ it('shows the old and new value of an edited citation', async () => {
   updateCitation(corpus.context, corpus.sources[0].id, citation);
   await openNextChanges(corpus);
 
-  await press('Rivers (1999)');
+  await pressControl('Rivers (1999)');
 
   expect(await screen.findByLabelText('Year: was empty, now 1999')).toBeOnTheScreen();
 });
@@ -81,8 +81,8 @@ it('shows from History what a past version removed', async () => {
   corpus.setWeight('Meanders', 1);
   await renderApp(corpus.context, `/corpus/${corpus.corpusId}/history`);
 
-  await press('What changed in version 2');
-  await press('Rivers');
+  await pressControl('What changed in version 2');
+  await pressControl('Rivers');
 
   expect(await screen.findByText('The current cuts the outer bank.')).toBeOnTheScreen();
 });
@@ -101,7 +101,7 @@ it('explains that removed text is unavailable without the earlier file', async (
   await corpus.context.fileStore.deletePath(`corpora/${corpus.corpusId}/exports`);
   await openNextChanges(corpus);
 
-  await press('Rivers');
+  await pressControl('Rivers');
 
   expect(await screen.findByText(/^This text cannot be shown/)).toBeOnTheScreen();
 });
@@ -112,9 +112,9 @@ it('expands a long chunk', async () => {
   await corpus.exportVersion();
   await corpus.addDocument(createBook('Essays', { First: text }));
   await openNextChanges(corpus);
-  await press('Essays');
+  await pressControl('Essays');
 
-  await press('Show all');
+  await pressControl('Show all');
 
   expect(screen.getByText(text).props.numberOfLines).toBeUndefined();
 });

@@ -30,7 +30,7 @@ export async function flushUpdates() {
 }
 
 /** Waits for an enabled control, then presses it. */
-export async function press(name, role = 'button') {
+export async function pressControl(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
   await flushUpdates();
 }

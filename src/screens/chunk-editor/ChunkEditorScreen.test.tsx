@@ -8,7 +8,7 @@ import {
   createSingleChapterEpub,
 } from '../../../test/fixtures/paragraph-fixture';
 import { createTestContext, seedCorpus, type TestContext } from '../../../test/fixtures/seed-corpus';
-import { flushUpdates, press, renderApp } from '../../../test/support/render-app';
+import { flushUpdates, pressControl, renderApp } from '../../../test/support/render-app';
 import { listSourceChunks } from '../../db/queries/section-chunks';
 import { setChunkExcluded } from '../../use-cases/chunk-edits/set-chunk-excluded';
 
@@ -25,7 +25,7 @@ async function openEditor(
   context = await createTestContext();
   [{ id: sourceId }] = (await seedCorpus(context, { documents: [document], stage: 'embedded' })).sources;
   await renderApp(context, `/source/${sourceId}`);
-  await press(heading);
+  await pressControl(heading);
 }
 
 function listWordCountBadges(): string[] {
@@ -50,7 +50,7 @@ describe('boundaries', () => {
   it('splits a chunk and marks the short part', async () => {
     await openEditor();
 
-    await press('Split before paragraph 2');
+    await pressControl('Split before paragraph 2');
 
     expect(listWordCountBadges()).toEqual(['100 words · short', '150 words', '290 words']);
   });
@@ -58,7 +58,7 @@ describe('boundaries', () => {
   it('merges two chunks and marks the result long', async () => {
     await openEditor();
 
-    await press('Merge chunks 1 and 2');
+    await pressControl('Merge chunks 1 and 2');
 
     expect(listWordCountBadges()).toEqual(['540 words · long']);
   });
@@ -66,36 +66,36 @@ describe('boundaries', () => {
   it('plays a haptic for an edit', async () => {
     await openEditor();
 
-    await press('Merge chunks 1 and 2');
+    await pressControl('Merge chunks 1 and 2');
 
     expect(context.haptics.playedIntents).toEqual(['boundary-edit']);
   });
 
   it('undoes an edit', async () => {
     await openEditor();
-    await press('Merge chunks 1 and 2');
+    await pressControl('Merge chunks 1 and 2');
 
-    await press('Undo');
+    await pressControl('Undo');
 
     expect(listWordCountBadges()).toEqual(['250 words', '290 words']);
   });
 
   it('redoes an undone edit', async () => {
     await openEditor();
-    await press('Merge chunks 1 and 2');
-    await press('Undo');
+    await pressControl('Merge chunks 1 and 2');
+    await pressControl('Undo');
 
-    await press('Redo');
+    await pressControl('Redo');
 
     expect(listWordCountBadges()).toEqual(['540 words · long']);
   });
 
   it('offers a jump to the chunks outside the target, not counting excluded ones', async () => {
     await openEditor();
-    await press('Split before paragraph 2');
-    await press('Split before paragraph 4');
+    await pressControl('Split before paragraph 2');
+    await pressControl('Split before paragraph 4');
 
-    await press('Exclude chunk 1');
+    await pressControl('Exclude chunk 1');
 
     expect(screen.getByRole('button', { name: 'Next of 1 chunk outside the target' })).toBeOnTheScreen();
   });
@@ -139,9 +139,9 @@ describe('exclusion', () => {
 
   it('says why an excluded chunk does not merge with an included one', async () => {
     await openEditor();
-    await press('Exclude chunk 1');
+    await pressControl('Exclude chunk 1');
 
-    await press('Merge chunks 1 and 2');
+    await pressControl('Merge chunks 1 and 2');
 
     expect(screen.getByRole('alert', { name: 'Restore the excluded chunk to merge it.' })).toBeOnTheScreen();
   });
@@ -150,20 +150,20 @@ describe('exclusion', () => {
 describe('saving', () => {
   it('shows the changed chunks as stale', async () => {
     await openEditor();
-    await press('Split before paragraph 2');
+    await pressControl('Split before paragraph 2');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findAllByText('Stale')).toHaveLength(2);
   });
 
   it('saves a second edit after the first', async () => {
     await openEditor();
-    await press('Split before paragraph 2');
-    await press('Save');
+    await pressControl('Split before paragraph 2');
+    await pressControl('Save');
 
-    await press('Exclude chunk 3');
-    await press('Save');
+    await pressControl('Exclude chunk 3');
+    await pressControl('Save');
 
     expect(listSourceChunks(context.database, sourceId).map((chunk) => chunk.excluded)).toEqual([
       false,
@@ -174,11 +174,11 @@ describe('saving', () => {
 
   it('offers to reload when the chunks changed elsewhere', async () => {
     await openEditor();
-    await press('Merge chunks 1 and 2');
+    await pressControl('Merge chunks 1 and 2');
     setChunkExcluded(context, listSourceChunks(context.database, sourceId)[1].id, true);
 
-    await press('Save');
-    await press('Discard my edits and reload');
+    await pressControl('Save');
+    await pressControl('Discard my edits and reload');
 
     expect(screen.getByRole('button', { name: 'Restore chunk 2' })).toBeOnTheScreen();
   });
@@ -187,7 +187,7 @@ describe('saving', () => {
 describe('navigation', () => {
   it('asks before leaving with unsaved edits', async () => {
     await openEditor();
-    await press('Merge chunks 1 and 2');
+    await pressControl('Merge chunks 1 and 2');
 
     act(() => router.back());
 
@@ -196,9 +196,9 @@ describe('navigation', () => {
 
   it('asks before opening the next section with unsaved edits', async () => {
     await openEditor(createNestedEpub(), 'Rivers');
-    await press('Exclude chunk 1');
+    await pressControl('Exclude chunk 1');
 
-    await press('Next section');
+    await pressControl('Next section');
 
     expect(await screen.findByText('Discard changes?')).toBeOnTheScreen();
   });
@@ -209,7 +209,7 @@ describe('navigation', () => {
   ])('opens the %s', async (name, expectedIndex) => {
     await openEditor(createNestedEpub(), 'Rivers');
 
-    await press(name);
+    await pressControl(name);
 
     expect(await screen.findByText(createParagraphs([150, 150, 150])[expectedIndex].text)).toBeOnTheScreen();
   });
@@ -222,7 +222,7 @@ describe('navigation', () => {
     );
     await screen.findByText('No text of its own');
 
-    await press('Rivers');
+    await pressControl('Rivers');
 
     expect(await screen.findByRole('button', { name: 'Exclude chunk 1' })).toBeOnTheScreen();
   });

@@ -2,7 +2,7 @@ import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 import { createEpub } from '../../../test/fixtures/epub-fixture';
 import { createTestContext, seedCorpus, type TestContext } from '../../../test/fixtures/seed-corpus';
 import { createProse } from '../../../test/fixtures/text-fixture';
-import { enterText, flushUpdates, press, renderApp } from '../../../test/support/render-app';
+import { enterText, flushUpdates, pressControl, renderApp } from '../../../test/support/render-app';
 import { updateCorpusRow } from '../../db/queries/corpus-rows';
 import { getCorpus, getSource } from '../../db/queries/records';
 import { updateSourceRow } from '../../db/queries/source-rows';
@@ -123,7 +123,7 @@ describe('sources', () => {
   it('are filtered by author, ignoring case and accents', async () => {
     await showCorpus('imported');
 
-    await press('Filter sources');
+    await pressControl('Filter sources');
     await enterText('Title, author or status', 'BRONTE');
 
     expect(getShownTitles()).toEqual(['Shirley']);
@@ -132,7 +132,7 @@ describe('sources', () => {
   it('give way to a notice when the filter matches none', async () => {
     await showCorpus('imported');
 
-    await press('Filter sources');
+    await pressControl('Filter sources');
     await enterText('Title, author or status', 'Darwin');
 
     expect(screen.getByText('No sources match')).toBeOnTheScreen();
@@ -141,9 +141,9 @@ describe('sources', () => {
   it('are deleted after confirmation', async () => {
     await showCorpus('embedded');
 
-    await press('More actions for Walden');
-    await press('Delete');
-    await press('Delete source');
+    await pressControl('More actions for Walden');
+    await pressControl('Delete');
+    await pressControl('Delete source');
 
     await waitFor(() => expect(getShownTitles()).toEqual(['Shirley']));
   });
@@ -151,9 +151,9 @@ describe('sources', () => {
   it('remain when the deletion is cancelled', async () => {
     await showCorpus('embedded');
 
-    await press('More actions for Walden');
-    await press('Delete');
-    await press('Cancel');
+    await pressControl('More actions for Walden');
+    await pressControl('Delete');
+    await pressControl('Cancel');
 
     expect(getShownTitles()).toEqual(['Walden', 'Shirley']);
   });
@@ -177,15 +177,15 @@ describe('a source with an error', () => {
   });
 
   it('is read again by Retry', async () => {
-    await press('Retry Walden');
+    await pressControl('Retry Walden');
 
     await screen.findByRole('button', { name: 'Save' });
     expect(getSource(context.database, sourceId).status).toBe('extracted');
   });
 
   it('is removed by Delete', async () => {
-    await press('Delete Walden');
-    await press('Delete source');
+    await pressControl('Delete Walden');
+    await pressControl('Delete source');
 
     expect(await screen.findByText('Import a PDF or EPUB to begin')).toBeOnTheScreen();
   });
@@ -194,8 +194,8 @@ describe('a source with an error', () => {
 describe('the corpus form', () => {
   async function startRenaming(title: string): Promise<string> {
     const corpusId = await showCorpus('imported', []);
-    await press('Corpus menu');
-    await press('Rename');
+    await pressControl('Corpus menu');
+    await pressControl('Rename');
     await enterText('Title', title);
     return corpusId;
   }
@@ -203,7 +203,7 @@ describe('the corpus form', () => {
   it('renames the corpus', async () => {
     await startRenaming('Letters');
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByRole('heading', { name: 'Letters' })).toBeOnTheScreen();
   });
@@ -214,7 +214,7 @@ describe('the corpus form', () => {
   ])('shows "%s" and saves nothing', async (message, title) => {
     const corpusId = await startRenaming(title);
 
-    await press('Save');
+    await pressControl('Save');
 
     expect(screen.getByRole('alert', { name: message })).toBeOnTheScreen();
     expect(getCorpus(context.database, corpusId).title).toBe('Field Notes');
@@ -223,14 +223,14 @@ describe('the corpus form', () => {
   it('asks before a dismissal discards typed text', async () => {
     await startRenaming('Letters');
 
-    await press('Dismiss');
+    await pressControl('Dismiss');
 
     expect(await screen.findByRole('heading', { name: 'Discard changes?' })).toBeOnTheScreen();
   });
 
   it('creates one corpus for a double tap', async () => {
     await renderApp(context);
-    await press('Create');
+    await pressControl('Create');
     await enterText('Title', 'Letters');
     const createButton = screen.getByRole('button', { name: 'Create' });
 

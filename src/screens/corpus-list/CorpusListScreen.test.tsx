@@ -2,7 +2,7 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { createEpub } from '../../../test/fixtures/epub-fixture';
 import { createTestContext, seedCorpus } from '../../../test/fixtures/seed-corpus';
 import { createProse } from '../../../test/fixtures/text-fixture';
-import { enterText, press, renderApp } from '../../../test/support/render-app';
+import { enterText, pressControl, renderApp } from '../../../test/support/render-app';
 import { exportCorpus } from '../../use-cases/export/export-corpus';
 
 const BOOK = createEpub({ title: 'Tides', chapters: [{ heading: 'One', paragraphs: [createProse(150)] }] });
@@ -41,9 +41,9 @@ describe('a corpus card', () => {
     await renderFieldNotes();
 
     fireEvent(await screen.findByRole('button', { name: 'Field Notes' }), 'longPress');
-    await press('Rename');
+    await pressControl('Rename');
     await enterText('Title', 'Shore Notes');
-    await press('Save');
+    await pressControl('Save');
 
     expect(await screen.findByRole('button', { name: 'Shore Notes' })).toBeOnTheScreen();
   });
@@ -51,9 +51,9 @@ describe('a corpus card', () => {
   it('remains when its deletion is cancelled', async () => {
     await renderFieldNotes();
 
-    await press('More actions for Field Notes');
-    await press('Delete');
-    await press('Cancel');
+    await pressControl('More actions for Field Notes');
+    await pressControl('Delete');
+    await pressControl('Cancel');
 
     expect(await screen.findByRole('button', { name: 'Field Notes' })).toBeOnTheScreen();
   });
@@ -62,7 +62,7 @@ describe('a corpus card', () => {
 it('imports the sample into a new corpus', async () => {
   await renderApp(await createTestContext());
 
-  await press('Try a sample');
+  await pressControl('Try a sample');
 
   expect(await screen.findByRole('checkbox', { name: /References/ })).toBeOnTheScreen();
 });
@@ -73,8 +73,8 @@ it.each([
 ])('reaches "%s" from the header', async (label, expectedButton) => {
   await renderApp(await createTestContext());
 
-  await press('Open a file');
-  await press(label);
+  await pressControl('Open a file');
+  await pressControl(label);
 
   expect(await screen.findByRole('button', { name: expectedButton })).toBeOnTheScreen();
 });
@@ -82,7 +82,7 @@ it.each([
 it('returns from a link to a deleted record', async () => {
   await renderApp(await createTestContext(), '/corpus/deleted');
 
-  await press('Go to Corpora');
+  await pressControl('Go to Corpora');
 
   expect(await screen.findByRole('heading', { name: 'No corpora yet' })).toBeOnTheScreen();
 });

@@ -1,7 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { createNodeOnnxRuntime } from '../../../scripts/node-adapters/node-onnx-runtime';
 import { createTestServices } from '../../../test/fakes/test-services';
-import { press, renderApp } from '../../../test/support/render-app';
+import { pressControl, renderApp } from '../../../test/support/render-app';
 import { createOnnxEmbedder } from '../../domain/embedding/onnx-embedder';
 import { AppError } from '../../domain/errors/app-error';
 import type { Services } from '../../platform/services';
@@ -15,7 +15,7 @@ const unsupportedPdfEngine = {
 async function runChecks(overrides: Partial<Services> = {}) {
   const services = createTestServices({ embedder, ...overrides });
   await renderApp(await createAppContext(services), '/settings/device-check');
-  await press('Run checks');
+  await pressControl('Run checks');
   return services;
 }
 
@@ -50,7 +50,7 @@ describe('Check this phone', () => {
   it('copies the technical message of a failure', async () => {
     const { clipboard } = await runChecks({ pdfEngine: unsupportedPdfEngine });
 
-    await press('Copy results');
+    await pressControl('Copy results');
 
     expect(clipboard.copiedTexts[0]).toMatch(
       /PDF reader: failed in .* ms\n {2}AppError: WebAssembly is not defined$/,

@@ -1,7 +1,7 @@
 import { act, screen, waitFor } from '@testing-library/react-native';
 import { createEqualChapters, seedChapters } from '../../../test/fixtures/chapter-corpus';
 import { createTestContext } from '../../../test/fixtures/seed-corpus';
-import { press, renderApp } from '../../../test/support/render-app';
+import { pressControl, renderApp } from '../../../test/support/render-app';
 import { AppError } from '../../domain/errors/app-error';
 import { createCorpus } from '../../use-cases/corpora/create-corpus';
 
@@ -40,10 +40,10 @@ describe('Embed', () => {
 
   it('leads to Export when it has finished', async () => {
     await renderPendingCorpus(await createTestContext());
-    await press('Embed 4 chunks');
+    await pressControl('Embed 4 chunks');
     await screen.findByRole('heading', { name: 'Everything is embedded' });
 
-    await press('Export');
+    await pressControl('Export');
 
     expect(await screen.findByRole('button', { name: 'Sign and export' })).toBeEnabled();
   });
@@ -70,7 +70,7 @@ describe('Embed', () => {
   it('keeps the finished chunks after Cancel and offers the rest', async () => {
     const { finishBatch } = await renderRunningJob();
 
-    await press('Cancel');
+    await pressControl('Cancel');
     await finishBatch();
 
     expect(await screen.findByRole('button', { name: 'Embed 20 chunks' })).toBeOnTheScreen();
@@ -94,7 +94,7 @@ describe('Embed', () => {
     jest.spyOn(context.embedder, 'load').mockRejectedValue(new AppError('embedding-unavailable', 'No model'));
     await renderPendingCorpus(context);
 
-    await press('Embed 4 chunks');
+    await pressControl('Embed 4 chunks');
 
     expect(await screen.findByRole('alert', { name: 'Embedding engine unavailable' })).toBeOnTheScreen();
     expect(screen.getByLabelText('Pending: 2')).toBeOnTheScreen();
@@ -106,9 +106,9 @@ describe('Embed', () => {
       .spyOn(context.embedder, 'load')
       .mockRejectedValueOnce(new AppError('embedding-unavailable', 'No model'));
     await renderPendingCorpus(context);
-    await press('Embed 4 chunks');
+    await pressControl('Embed 4 chunks');
 
-    await press('Try again');
+    await pressControl('Try again');
 
     expect(await screen.findByRole('heading', { name: 'Everything is embedded' })).toBeOnTheScreen();
   });

@@ -6,7 +6,7 @@ import {
   type ExportableCorpus,
 } from '../../../test/fixtures/exportable-corpus';
 import { createTestContext, seedCorpus } from '../../../test/fixtures/seed-corpus';
-import { enterText, press, renderApp } from '../../../test/support/render-app';
+import { enterText, pressControl, renderApp } from '../../../test/support/render-app';
 import { listExports } from '../../db/queries/export-rows';
 import { generateSigningKey } from '../../use-cases/keys/signing-keys';
 
@@ -20,7 +20,7 @@ async function renderExport(
 }
 
 async function exportAndWait(): Promise<void> {
-  await press('Sign and export');
+  await pressControl('Sign and export');
   await screen.findByRole('heading', { name: 'Version 1 exported' });
 }
 
@@ -43,7 +43,7 @@ describe('before exporting', () => {
     const { fingerprint } = await generateSigningKey(context);
     await renderApp(context, `/corpus/${corpusId}/export`);
 
-    await press('Copy fingerprint');
+    await pressControl('Copy fingerprint');
 
     expect(context.clipboard.copiedTexts).toEqual([fingerprint]);
   });
@@ -97,7 +97,7 @@ describe('blocked', () => {
     const { corpus } = await seedCorpus(context, { documents: [HILLS_BOOK], stage: 'chunked' });
     await renderApp(context, `/corpus/${corpus.id}/export`);
 
-    await press('Embed now');
+    await pressControl('Embed now');
     await screen.findByText('Everything is embedded');
     act(() => router.back());
 
@@ -114,8 +114,8 @@ describe('blocked', () => {
   it('is unblocked after generating a new key', async () => {
     await renderExport(removePrivateKey);
 
-    await press('Generate new key');
-    await press('Generate key');
+    await pressControl('Generate new key');
+    await pressControl('Generate key');
 
     expect(await screen.findByRole('button', { name: 'Sign and export', disabled: false })).toBeOnTheScreen();
   });
@@ -146,7 +146,7 @@ describe('exporting', () => {
     await renderExport();
     await exportAndWait();
 
-    await press('View History');
+    await pressControl('View History');
 
     expect(await screen.findByLabelText('Version 1: Verified')).toBeOnTheScreen();
   });
@@ -167,10 +167,10 @@ describe('exporting', () => {
     const { context, corpusId } = await renderExport();
     await screen.findByRole('button', { name: 'Copy fingerprint' });
     const releaseMutex = await context.publishingMutex.acquire();
-    await press('Sign and export');
+    await pressControl('Sign and export');
     await screen.findByRole('progressbar', { name: 'Preparing' });
 
-    await press('Cancel');
+    await pressControl('Cancel');
     releaseMutex();
 
     expect(await screen.findByText('Export cancelled')).toBeOnTheScreen();
@@ -181,7 +181,7 @@ describe('exporting', () => {
     await renderExport(({ context }) => context.fileStore.setFreeByteCount(100));
     await enterText('Changelog', 'First edition.');
 
-    await press('Sign and export');
+    await pressControl('Sign and export');
 
     expect(await screen.findByRole('alert', { name: 'Not enough space' })).toBeOnTheScreen();
     expect(screen.getByRole('heading', { name: 'Version 1' })).toBeOnTheScreen();

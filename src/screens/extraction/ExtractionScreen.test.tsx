@@ -5,7 +5,7 @@ import { createNestedEpub } from '../../../test/fixtures/paragraph-fixture';
 import { createPdf } from '../../../test/fixtures/pdf-fixture';
 import { createTestContext, seedCorpus, type TestContext } from '../../../test/fixtures/seed-corpus';
 import { createProse } from '../../../test/fixtures/text-fixture';
-import { enterText, flushUpdates, press, renderApp } from '../../../test/support/render-app';
+import { enterText, flushUpdates, pressControl, renderApp } from '../../../test/support/render-app';
 import { getSource } from '../../db/queries/records';
 import { findExtractionSettings } from '../../db/queries/section-rows';
 import { getSourceDirectory } from '../../use-cases/files/storage-paths';
@@ -19,7 +19,7 @@ beforeEach(async () => {
 async function openExtraction(document: Uint8Array): Promise<string> {
   const { sources } = await seedCorpus(context, { documents: [document], stage: 'imported' });
   await renderApp(context, `/source/${sources[0].id}`);
-  await press('Choose sections');
+  await pressControl('Choose sections');
   await screen.findByText(/sections? · about/);
   return sources[0].id;
 }
@@ -52,16 +52,16 @@ describe('the section tree', () => {
   it('unchecks the descendants of a parent', async () => {
     await openExtraction(createNestedEpub());
 
-    await press('Part One', 'checkbox');
+    await pressControl('Part One', 'checkbox');
 
     expect(listHeadings({ checked: true })).toEqual(['Part Two']);
   });
 
   it('shows a collapsed parent with an unchecked child as mixed', async () => {
     await openExtraction(createNestedEpub());
-    await press('Lakes', 'checkbox');
+    await pressControl('Lakes', 'checkbox');
 
-    await press('Collapse Part One');
+    await pressControl('Collapse Part One');
 
     expect(listHeadings()).toEqual(['Part One', 'Part Two']);
     expect(screen.getByRole('checkbox', { name: 'Part One' })).toBePartiallyChecked();
@@ -71,8 +71,8 @@ describe('the section tree', () => {
     await openExtraction(longEpub);
     await enterText('Filter sections', 'river');
 
-    await press('Select none');
-    await press('Clear');
+    await pressControl('Select none');
+    await pressControl('Clear');
 
     expect(listHeadings({ checked: false })).toEqual(['Rivers', 'River mouths']);
   });
@@ -88,7 +88,7 @@ describe('the section tree', () => {
   it('blocks Save while nothing is selected', async () => {
     await openExtraction(createNestedEpub());
 
-    await press('Select none');
+    await pressControl('Select none');
 
     expect(screen.getByText('Select at least one section with text')).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Save' })).toBeDisabled();
@@ -102,7 +102,7 @@ describe('the section tree', () => {
     await openExtraction(createEpub({ title: 'Field Guide', chapters }));
     expect(listHeadings({ checked: false })).toEqual([]);
 
-    await press('Uncheck 1 section');
+    await pressControl('Uncheck 1 section');
 
     expect(listHeadings({ checked: false })).toEqual(['Copyright']);
   });
@@ -137,7 +137,7 @@ describe('a PDF without an outline', () => {
   it('offers the detected headings', async () => {
     await openExtraction(await createReport());
 
-    await press('Use detected headings', 'switch');
+    await pressControl('Use detected headings', 'switch');
 
     expect(await screen.findByRole('checkbox', { name: 'Results' })).toBeOnTheScreen();
   });
@@ -151,7 +151,7 @@ describe('a PDF without an outline', () => {
   it('lists the lines that the header toggle removes', async () => {
     await openExtraction(await createReport());
 
-    await press('See the repeated lines');
+    await pressControl('See the repeated lines');
 
     expect(screen.getByText('The Winter Count')).toBeOnTheScreen();
   });
@@ -173,9 +173,9 @@ describe('a PDF without an outline', () => {
   it('saves the toggles and the page range', async () => {
     const sourceId = await openExtraction(await createReport());
 
-    await press('Remove page numbers', 'switch');
+    await pressControl('Remove page numbers', 'switch');
     await enterText('First page', '5');
-    await press('Save');
+    await pressControl('Save');
     await screen.findByRole('button', { name: 'Re-extract' });
 
     expect(findExtractionSettings(context.database, sourceId)).toMatchObject({
@@ -190,18 +190,18 @@ describe('a PDF without an outline', () => {
 describe('saving and leaving', () => {
   it('prefills the previous choices on re-extraction', async () => {
     await openExtraction(createNestedEpub());
-    await press('Lakes', 'checkbox');
-    await press('Save');
+    await pressControl('Lakes', 'checkbox');
+    await pressControl('Save');
 
-    await press('Re-extract');
-    await press('Continue to Extraction');
+    await pressControl('Re-extract');
+    await pressControl('Continue to Extraction');
 
     expect(await screen.findByRole('checkbox', { name: 'Lakes' })).not.toBeChecked();
   });
 
   it('asks before discarding changed choices', async () => {
     await openExtraction(createNestedEpub());
-    await press('Lakes', 'checkbox');
+    await pressControl('Lakes', 'checkbox');
 
     act(() => router.back());
 

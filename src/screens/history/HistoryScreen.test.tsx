@@ -7,7 +7,7 @@ import {
   signBundle,
 } from '../../../test/fixtures/bundle-fixture';
 import { createExportableCorpus, type ExportableCorpus } from '../../../test/fixtures/exportable-corpus';
-import { press, renderApp } from '../../../test/support/render-app';
+import { pressControl, renderApp } from '../../../test/support/render-app';
 import { formatDate } from '../../ui/format';
 import { generateSigningKey } from '../../use-cases/keys/signing-keys';
 
@@ -18,7 +18,7 @@ function renderHistory({ context, corpusId }: ExportableCorpus): Promise<void> {
 it('links from the empty state to Export', async () => {
   await renderHistory(await createExportableCorpus());
 
-  await press('Export version 1');
+  await pressControl('Export version 1');
 
   expect(await screen.findByRole('heading', { name: 'Version 1' })).toBeOnTheScreen();
 });
@@ -41,7 +41,7 @@ it('shares an earlier version again', async () => {
   await corpus.exportVersion();
   await renderHistory(corpus);
 
-  await press('Share version 1');
+  await pressControl('Share version 1');
 
   expect(corpus.context.shareSheet.sharedFiles).toMatchObject([{ path: filePath }]);
 });
@@ -88,7 +88,7 @@ it('adds a later version and names the versions before it that are absent', asyn
   corpus.context.documentPicker.queueFiles(createExternalFile('v4.corpus', bytes));
   await renderHistory(corpus);
 
-  await press('Add later versions');
+  await pressControl('Add later versions');
 
   expect(await screen.findByLabelText('Version 4: Verified')).toBeOnTheScreen();
   expect(screen.getByText('Versions 2–3 are not on this phone')).toBeOnTheScreen();
@@ -100,7 +100,7 @@ it('refuses to add a bundle of another corpus', async () => {
   corpus.context.documentPicker.queueFiles(createExternalFile('other.corpus', bytes));
   await renderHistory(corpus);
 
-  await press('Add later versions');
+  await pressControl('Add later versions');
 
   expect(await screen.findByText('This bundle was not exported from this corpus.')).toBeOnTheScreen();
 });

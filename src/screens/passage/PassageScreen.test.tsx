@@ -2,7 +2,7 @@ import { screen } from '@testing-library/react-native';
 import { seedChapters } from '../../../test/fixtures/chapter-corpus';
 import { createPdf } from '../../../test/fixtures/pdf-fixture';
 import { createTestContext, seedCorpus } from '../../../test/fixtures/seed-corpus';
-import { press, renderApp } from '../../../test/support/render-app';
+import { pressControl, renderApp } from '../../../test/support/render-app';
 import { getCitedChunk } from '../../db/queries/passages';
 import { getSection } from '../../db/queries/records';
 import { listSavedChecks } from '../../db/queries/saved-checks';
@@ -50,7 +50,7 @@ describe('Passage', () => {
   it('moves to the last chunk, which has no next one', async () => {
     await renderEpubPassage();
 
-    await press('Next chunk');
+    await pressControl('Next chunk');
 
     expect(await screen.findByRole('heading', { name: 'Oaks' })).toBeOnTheScreen();
     expect(screen.queryByRole('button', { name: 'Next chunk' })).not.toBeOnTheScreen();
@@ -59,7 +59,7 @@ describe('Passage', () => {
   it('copies the text with its citation', async () => {
     const { context } = await renderEpubPassage();
 
-    await press('Copy with citation');
+    await pressControl('Copy with citation');
 
     expect(context.clipboard.copiedTexts).toEqual([
       `${OTTER_TEXT}\n\n— Field Club (2020), Marsh Notes, Otters`,
@@ -69,7 +69,7 @@ describe('Passage', () => {
   it("changes the section's weight", async () => {
     const { context, getSectionId } = await renderEpubPassage();
 
-    await press('Increase section weight');
+    await pressControl('Increase section weight');
 
     expect(await screen.findByText('1.5×')).toBeOnTheScreen();
     expect(getSection(context.database, getSectionId('Otters')).weight).toBe(1.5);
@@ -78,7 +78,7 @@ describe('Passage', () => {
   it('excludes the chunk', async () => {
     const { context, chunkId } = await renderEpubPassage();
 
-    await press('Exclude chunk');
+    await pressControl('Exclude chunk');
 
     expect(await screen.findByText('Excluded')).toBeOnTheScreen();
     expect(getCitedChunk(context.database, chunkId).excluded).toBe(true);
@@ -86,9 +86,9 @@ describe('Passage', () => {
 
   it('restores an excluded chunk', async () => {
     const { context, chunkId } = await renderEpubPassage();
-    await press('Exclude chunk');
+    await pressControl('Exclude chunk');
 
-    await press('Restore chunk');
+    await pressControl('Restore chunk');
 
     expect(getCitedChunk(context.database, chunkId).excluded).toBe(false);
   });
@@ -96,16 +96,16 @@ describe('Passage', () => {
   it('opens Chunk Editor', async () => {
     await renderEpubPassage('Herons');
 
-    await press('Open in Chunk Editor');
+    await pressControl('Open in Chunk Editor');
 
     expect(await screen.findByRole('button', { name: 'Split before paragraph 2' })).toBeOnTheScreen();
   });
 
   it('removes the check that it saved', async () => {
     const { context, corpusId } = await renderEpubPassage();
-    await press('Save as check');
+    await pressControl('Save as check');
 
-    await press('Remove saved check');
+    await pressControl('Remove saved check');
 
     expect(listSavedChecks(context.database, corpusId)).toEqual([]);
   });
@@ -126,10 +126,10 @@ describe('Passage', () => {
 describe('Passage of a PDF', () => {
   it('shows each page that the passage covers', async () => {
     await renderPdfPassage();
-    await press('Original page', 'radio');
+    await pressControl('Original page', 'radio');
     await screen.findByRole('img', { name: 'Page 1 with the passage highlighted' });
 
-    await press('Next page');
+    await pressControl('Next page');
 
     expect(screen.getByRole('img', { name: 'Page 2 with the passage highlighted' })).toBeOnTheScreen();
     expect(screen.getByRole('button', { name: 'Next page' })).toBeDisabled();
@@ -138,7 +138,7 @@ describe('Passage of a PDF', () => {
   it('offers buttons as the alternative to pinching', async () => {
     await renderPdfPassage();
 
-    await press('Original page', 'radio');
+    await pressControl('Original page', 'radio');
 
     expect(await screen.findAllByRole('button', { name: /^Zoom (in|out)$/ })).toHaveLength(2);
   });
@@ -147,7 +147,7 @@ describe('Passage of a PDF', () => {
     const { context, source } = await renderPdfPassage();
     await context.fileStore.deletePath(source.filePath);
 
-    await press('Original page', 'radio');
+    await pressControl('Original page', 'radio');
 
     expect(await screen.findByText('The stored copy of this file is missing.')).toBeOnTheScreen();
   });

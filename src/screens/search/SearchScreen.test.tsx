@@ -2,7 +2,7 @@ import { act, screen, within } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { seedChapters } from '../../../test/fixtures/chapter-corpus';
 import { createTestContext } from '../../../test/fixtures/seed-corpus';
-import { enterText, press, renderApp } from '../../../test/support/render-app';
+import { enterText, pressControl, renderApp } from '../../../test/support/render-app';
 import { listSavedChecks } from '../../db/queries/saved-checks';
 import { AppError } from '../../domain/errors/app-error';
 import { saveCheck } from '../../use-cases/saved-checks/save-check';
@@ -34,8 +34,8 @@ describe('Search Test', () => {
     await renderApp(context, `/corpus/${corpusId}/search`);
     await screen.findByRole('heading', { name: 'Embed chunks first' });
 
-    await press('Embed 3 chunks');
-    await press('Search Test');
+    await pressControl('Embed 3 chunks');
+    await pressControl('Search Test');
 
     expect(await screen.findByRole('searchbox', { name: 'Search' })).toBeOnTheScreen();
   });
@@ -50,7 +50,7 @@ describe('Search Test', () => {
   it('stores the chosen mode', async () => {
     const { context } = await renderCorpus();
 
-    await press('Meaning + words', 'radio');
+    await pressControl('Meaning + words', 'radio');
 
     expect(getSearchMode(context)).toBe('hybrid');
   });
@@ -129,9 +129,9 @@ describe('Search Test', () => {
     async (query) => {
       const { context, corpusId } = await renderCorpus();
       await enterText('Search', query);
-      await press(/^Result 1:/);
+      await pressControl(/^Result 1:/);
 
-      await press('Save as check');
+      await pressControl('Save as check');
       await screen.findByRole('button', { name: 'Remove saved check' });
       act(() => router.back());
 
@@ -168,7 +168,7 @@ describe('Saved checks', () => {
   it('opens the passage of a dropped check', async () => {
     await renderCorpus(saveChecksAndDropOne, 'checks');
 
-    await press(/^otters, dropped/);
+    await pressControl(/^otters, dropped/);
 
     expect(await screen.findByText('Left out of search and export')).toBeOnTheScreen();
   });
@@ -176,8 +176,8 @@ describe('Saved checks', () => {
   it('deletes a check after confirmation', async () => {
     await renderCorpus(saveTwoChecks, 'checks');
 
-    await press('Delete check: otters');
-    await press('Delete');
+    await pressControl('Delete check: otters');
+    await pressControl('Delete');
 
     expect(await screen.findByText(/^1 of 1 check passes/)).toBeOnTheScreen();
   });

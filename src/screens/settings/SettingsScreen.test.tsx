@@ -1,13 +1,13 @@
 import { screen } from '@testing-library/react-native';
 import { createTestContext } from '../../../test/fixtures/seed-corpus';
-import { press, renderApp } from '../../../test/support/render-app';
+import { pressControl, renderApp } from '../../../test/support/render-app';
 import { createCorpus } from '../../use-cases/corpora/create-corpus';
 
 it('starts new corpora with the chosen range', async () => {
   const context = await createTestContext();
   await renderApp(context, '/settings');
 
-  await press('Increase longest chunk');
+  await pressControl('Increase longest chunk');
   await screen.findByText('420 words');
 
   expect(createCorpus(context, { title: 'Field Notes' })).toMatchObject({
@@ -28,8 +28,8 @@ it('shows the storage used', async () => {
 it('shows the text of a licence', async () => {
   await renderApp(await createTestContext(), '/settings');
 
-  await press('Licences');
-  await press('GloVe word vectors');
+  await pressControl('Licences');
+  await pressControl('GloVe word vectors');
 
   expect(await screen.findByText(/Public Domain Dedication and License/)).toBeOnTheScreen();
 });

@@ -1,6 +1,6 @@
 import { screen } from '@testing-library/react-native';
 import { createTestContext, type TestContext } from '../../../test/fixtures/seed-corpus';
-import { press, renderApp } from '../../../test/support/render-app';
+import { pressControl, renderApp } from '../../../test/support/render-app';
 import { listSigningKeys } from '../../db/queries/signing-keys';
 import { generateSigningKey } from '../../use-cases/keys/signing-keys';
 
@@ -20,7 +20,7 @@ it('shares the public key', async () => {
   const context = await createContextWithKey();
   await renderApp(context, '/settings');
 
-  await press('Share public key');
+  await pressControl('Share public key');
 
   expect(context.shareSheet.sharedFiles).toMatchObject([{ mimeType: 'application/json' }]);
 });
@@ -29,8 +29,8 @@ it('keeps the key when the confirmation is cancelled', async () => {
   const context = await createContextWithKey();
   await renderApp(context, '/settings');
 
-  await press('Generate new key');
-  await press('Cancel');
+  await pressControl('Generate new key');
+  await pressControl('Cancel');
 
   expect(listSigningKeys(context.database)).toHaveLength(1);
 });
@@ -38,8 +38,8 @@ it('keeps the key when the confirmation is cancelled', async () => {
 it('lists the old key after generating a new one', async () => {
   await renderApp(await createContextWithKey(), '/settings');
 
-  await press('Generate new key');
-  await press('Generate key');
+  await pressControl('Generate new key');
+  await pressControl('Generate key');
 
   expect(await screen.findByRole('heading', { name: 'Earlier keys' })).toBeOnTheScreen();
 });
@@ -58,7 +58,7 @@ it('shows the key after retrying a failed read', async () => {
   jest.spyOn(context.secretStore, 'getSecret').mockRejectedValueOnce(new Error('Locked'));
   await renderApp(context, '/settings');
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByRole('button', { name: 'Copy fingerprint' })).toBeOnTheScreen();
 });

@@ -2,7 +2,7 @@ import { act, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
 import { createNestedEpub, createSingleChapterEpub } from '../../../test/fixtures/paragraph-fixture';
 import { createTestContext, seedCorpus, type TestContext } from '../../../test/fixtures/seed-corpus';
-import { enterText, press, renderApp } from '../../../test/support/render-app';
+import { enterText, pressControl, renderApp } from '../../../test/support/render-app';
 import { findSource, getCorpus, getSource } from '../../db/queries/records';
 import { listSourceChunks } from '../../db/queries/section-chunks';
 import { updateSourceRow } from '../../db/queries/source-rows';
@@ -55,7 +55,7 @@ describe('an embedded source', () => {
     it('resets an edited label', async () => {
       await enterText('Label', 'The Guide');
 
-      await press('Reset the edited label');
+      await pressControl('Reset the edited label');
 
       expect(screen.getByLabelText('Label')).toHaveDisplayValue('Ada Marsh (2020), Field Guide');
     });
@@ -63,7 +63,7 @@ describe('an embedded source', () => {
     it('saves the form', async () => {
       await enterText('Publisher', ' Reed Press ');
 
-      await press('Save citation');
+      await pressControl('Save citation');
 
       expect(getSource(context.database, sourceId).publisher).toBe('Reed Press');
       expect(screen.queryByRole('button', { name: 'Save citation' })).not.toBeOnTheScreen();
@@ -83,7 +83,7 @@ describe('an embedded source', () => {
     it('keeps typed text when a weight changes', async () => {
       await enterText('Publisher', 'Reed Press');
 
-      await press('Increase weight of Lakes');
+      await pressControl('Increase weight of Lakes');
 
       expect(screen.getByLabelText('Publisher')).toHaveDisplayValue('Reed Press');
     });
@@ -99,56 +99,56 @@ describe('an embedded source', () => {
 
   describe('weights', () => {
     it('saves a step with a haptic', async () => {
-      await press('Increase weight of Lakes');
+      await pressControl('Increase weight of Lakes');
 
       expect(listWeights()).toEqual([1, 1, 1.5, 1]);
       expect(context.haptics.playedIntents).toEqual(['step']);
     });
 
     it("shows a child's effective weight", async () => {
-      await press('Increase weight of Part One');
+      await pressControl('Increase weight of Part One');
 
       expect(await screen.findAllByText('1.5× with parent')).toHaveLength(2);
     });
 
     it('says that a section of weight 0 is left out', async () => {
-      await press('Decrease weight of Lakes');
+      await pressControl('Decrease weight of Lakes');
       await screen.findByText('0.5×');
-      await press('Decrease weight of Lakes');
+      await pressControl('Decrease weight of Lakes');
 
       expect(await screen.findByText('Left out of search and export')).toBeOnTheScreen();
     });
 
     it("counts a collapsed parent's descendants", async () => {
-      await press('Collapse Part One');
+      await pressControl('Collapse Part One');
 
       expect(screen.getByText('3 chunks · Embedded')).toBeOnTheScreen();
     });
 
     it('sets one weight on the selected sections', async () => {
-      await press('Select');
-      await press('Rivers', 'checkbox');
-      await press('Part Two', 'checkbox');
+      await pressControl('Select');
+      await pressControl('Rivers', 'checkbox');
+      await pressControl('Part Two', 'checkbox');
 
-      await press('Set weight');
-      await press('Decrease weight');
-      await press('Set weight to 0.5×');
+      await pressControl('Set weight');
+      await pressControl('Decrease weight');
+      await pressControl('Set weight to 0.5×');
 
       expect(listWeights()).toEqual([1, 0.5, 1, 0.5]);
     });
 
     it('sets one weight on the whole source', async () => {
-      await press('Source menu');
-      await press('Set weight for the whole source');
-      await press('Increase weight');
-      await press('Set weight to 1.5×');
+      await pressControl('Source menu');
+      await pressControl('Set weight for the whole source');
+      await pressControl('Increase weight');
+      await pressControl('Set weight to 1.5×');
 
       expect(listWeights()).toEqual([1.5, 1, 1, 1.5]);
     });
   });
 
   it('says how many excluded chunks a re-extraction includes again', async () => {
-    await press('Re-extract');
+    await pressControl('Re-extract');
 
     expect(
       screen.getByText(/chunk edits .* will be lost.* 1 excluded chunk will be included again/),
@@ -156,9 +156,9 @@ describe('an embedded source', () => {
   });
 
   it('deletes the source after confirmation and returns to the corpus', async () => {
-    await press('Source menu');
-    await press('Delete source');
-    await press('Delete source');
+    await pressControl('Source menu');
+    await pressControl('Delete source');
+    await pressControl('Delete source');
 
     expect(await screen.findByRole('heading', { name: 'Field Notes' })).toBeOnTheScreen();
     expect(findSource(context.database, sourceId)).toBeUndefined();
@@ -181,7 +181,7 @@ describe('a source without sections', () => {
     });
     await openSourceDetail();
 
-    await press('Retry');
+    await pressControl('Retry');
 
     expect(await screen.findByRole('button', { name: 'Choose sections' })).toBeOnTheScreen();
   });
@@ -193,21 +193,21 @@ describe("the corpus's chunk range", () => {
     const documents = [createSingleChapterEpub([200, 200])];
     [{ id: sourceId, corpusId }] = (await seedCorpus(context, { documents, stage: 'embedded' })).sources;
     await renderApp(context, `/corpus/${corpusId}`);
-    await press('Corpus menu');
-    await press('Chunk range');
-    await press('Decrease longest chunk');
+    await pressControl('Corpus menu');
+    await pressControl('Chunk range');
+    await pressControl('Decrease longest chunk');
   });
 
   it('can change for new sources only', async () => {
-    await press('Use for new sources only');
+    await pressControl('Use for new sources only');
 
     expect(getCorpus(context.database, corpusId).chunkMaxWords).toBe(380);
     expect(listSourceChunks(context.database, sourceId)).toHaveLength(1);
   });
 
   it('applies to existing sources after confirmation', async () => {
-    await press('Apply to all sources');
-    await press('Chunk again');
+    await pressControl('Apply to all sources');
+    await pressControl('Chunk again');
     await screen.findByText('Range applied to all sources');
 
     expect(listSourceChunks(context.database, sourceId)).toHaveLength(2);

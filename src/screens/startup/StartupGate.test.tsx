@@ -2,7 +2,7 @@ import { render, screen, waitFor } from '@testing-library/react-native';
 import * as SplashScreen from 'expo-splash-screen';
 import { Text } from 'react-native';
 import { createTestContext } from '../../../test/fixtures/seed-corpus';
-import { press } from '../../../test/support/render-app';
+import { pressControl } from '../../../test/support/render-app';
 import { AppError } from '../../domain/errors/app-error';
 import { PlatformProviders } from './PlatformProviders';
 import { StartupGate } from './StartupGate';
@@ -34,7 +34,7 @@ it('names the cause of a failure', async () => {
 it('starts again after a failure', async () => {
   renderGate(jest.fn(createTestContext).mockRejectedValueOnce(new Error('SQLITE_BUSY')));
 
-  await press('Try again');
+  await pressControl('Try again');
 
   expect(await screen.findByText('Ready')).toBeOnTheScreen();
 });
