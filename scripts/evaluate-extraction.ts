@@ -5,6 +5,8 @@ import { tmpdir } from 'node:os';
 import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { AppError } from '../src/domain/errors/app-error';
+import { parsePdf, type PdfExtractionOptions } from '../src/domain/pdf/parse-pdf';
+import { createCheckpoint } from '../src/use-cases/jobs/job';
 import { resolveArgumentPath } from './cli/argument-path';
 import { buildBundle } from './evaluate-extraction/build-bundle';
 import { findDocuments, type EvaluatedDocument } from './evaluate-extraction/find-documents';
@@ -16,6 +18,13 @@ import { scoreBundle } from './evaluate-extraction/score-bundle';
 const DEFAULT_SCORER_PATH = '../tools/score-paragraphs.mjs';
 // Replacement characters, controls other than the line feed, and ligatures.
 const FORBIDDEN_CHARACTER = /[\ufffd\ufb00-\ufb06]|(?![\n\t])\p{Cc}/u;
+const KEEP_ALL_TEXT: PdfExtractionOptions = {
+  pageStart: null,
+  pageEnd: null,
+  stripHeaders: false,
+  stripPageNumbers: false,
+  useDetectedHeadings: false,
+};
 
 async function evaluateDocument(
   document: EvaluatedDocument,
@@ -23,6 +32,8 @@ async function evaluateDocument(
   bundlePath: string,
 ): Promise<DocumentResult> {
   const { chunks, content } = await buildBundle(document.path, bundlePath);
+  const wholePdf =
+    content.kind === 'pdf' ? await parsePdf(content.content, KEEP_ALL_TEXT, createCheckpoint()) : null;
   return {
     name: document.name,
     chunkCount: chunks.length,
@@ -31,9 +42,8 @@ async function evaluateDocument(
       document.groundTruthPath === null
         ? null
         : scoreBundle(scorerPath, bundlePath, document.groundTruthPath),
-    letters: content.kind === 'pdf' ? await measureLetterConservation(document.path, content.content) : null,
-    locators:
-      content.kind === 'pdf' ? checkLocators(document.path, chunks, content.content.info.pageLabels) : null,
+    letters: wholePdf && (await measureLetterConservation(document.path, wholePdf)),
+    locators: wholePdf && checkLocators(document.path, chunks, wholePdf.pageLabels),
   };
 }
 

@@ -1,8 +1,6 @@
 import { readFileSync } from 'node:fs';
 import { loadPdfium } from '../../pdf-engine/pdfium/pdfium-module';
-import { parsePdf } from '../../src/domain/pdf/parse-pdf';
-import type { PdfContent } from '../../src/domain/pdf/pdf-content';
-import { createCheckpoint } from '../../src/use-cases/jobs/job';
+import type { ParsedDocument } from '../../src/domain/parsed-document';
 import { countUnmatchedLetters, getLetters } from './letters';
 
 /** Both are fractions of the letters that PDFium finds. */
@@ -16,16 +14,8 @@ export interface LetterConservation {
 /** Compares an extraction with both removal toggles off to PDFium's plain text. */
 export async function measureLetterConservation(
   pdfPath: string,
-  content: PdfContent,
+  { sections }: ParsedDocument,
 ): Promise<LetterConservation> {
-  const options = {
-    pageStart: null,
-    pageEnd: null,
-    stripHeaders: false,
-    stripPageNumbers: false,
-    useDetectedHeadings: false,
-  };
-  const { sections } = await parsePdf(content, options, createCheckpoint());
   const paragraphLetters = getLetters(
     sections.flatMap(({ paragraphs }) => paragraphs.map(({ text }) => text)).join(''),
   );

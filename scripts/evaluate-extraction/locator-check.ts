@@ -26,8 +26,7 @@ export function checkLocators(
   // Front matter and the body can use the same label.
   const isOnPage = (words: string[], label: string): boolean =>
     pageLabels.some(
-      (pageLabel, index) =>
-        (pageLabel || String(index + 1)) === label && words.every((word) => pageTexts[index].includes(word)),
+      (pageLabel, index) => pageLabel === label && words.every((word) => pageTexts[index].includes(word)),
     );
 
   const sampleCount = Math.min(SAMPLE_COUNT, chunks.length);

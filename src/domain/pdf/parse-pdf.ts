@@ -1,6 +1,5 @@
 import type { Checkpoint } from '../checkpoint';
 import type { ParsedDocument } from '../parsed-document';
-import { cleanLine } from '../text/clean-text';
 import { findBlocks } from './blocks';
 import { findColumns } from './columns';
 import { chainBlocks } from './continuations';
@@ -17,6 +16,7 @@ import {
   type RecurringLine,
 } from './margin-lines';
 import { findOutlineAnchors } from './outline-anchors';
+import { resolvePageLabels } from './page-labels';
 import { createPageLines, isRightToLeftDocument } from './page-lines';
 import { createParagraph } from './paragraph-text';
 import type { PdfContent } from './pdf-content';
@@ -91,8 +91,9 @@ export async function parsePdf(
       ? detectedAnchors
       : createPageRangeAnchors(range);
 
-  const pageLabels = content.pages.map(
-    (_, index) => cleanLine(content.info.pageLabels[index] ?? '') || String(index + 1),
+  const pageLabels = resolvePageLabels(
+    content.info.pageLabels,
+    separatedPages.map((page) => page.pageNumberLines),
   );
   return {
     sections: await createSections(anchors, paragraphs, range, pageLabels, checkpoint),
