@@ -64,9 +64,14 @@ export class AppDriver {
     );
   }
 
+  /** Waits until the dev entry has saved its database, so that a reload loses nothing. */
+  async waitUntilSaved(): Promise<void> {
+    await this.page.locator('html:not([data-saving])').waitFor({ state: 'attached' });
+  }
+
   /** Loads the app again at `url`, after the dev entry has written its database to storage. */
   async restart(url: string = this.page.url()): Promise<void> {
-    await this.page.locator('html:not([data-saving])').waitFor({ state: 'attached' });
+    await this.waitUntilSaved();
     await this.page.goto(url);
   }
 

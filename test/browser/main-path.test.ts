@@ -27,7 +27,7 @@ describe('the dev entry, after importing a PDF and an EPUB, embedding, exporting
     await addSources(app, [await createSurveyPdf(), MARSH_EPUB]);
     await embedCorpus(app);
     bundleFile = await exportCorpus(app, 'First edition.');
-    await app.page.locator('html:not([data-saving])').waitFor();
+    await app.waitUntilSaved();
   }, SETUP_TIMEOUT_MS);
 
   beforeEach(() => app.page.goto(corpusUrl));
